@@ -1,0 +1,124 @@
+import { InspectionError } from '../errors';
+import { MAX_STRUCTURE_DEPTH } from '../limits';
+
+/** Identifier octets (X.690 §8.1.2). */
+export const Tag = {
+  Boolean: 0x01,
+  Integer: 0x02,
+  BitString: 0x03,
+  OctetString: 0x04,
+  Null: 0x05,
+  ObjectIdentifier: 0x06,
+  Enumerated: 0x0a,
+  UtcTime: 0x17,
+  GeneralizedTime: 0x18,
+  Sequence: 0x30,
+  Set: 0x31,
+} as const;
+
+export const CONSTRUCTED_BIT = 0x20;
+const HIGH_TAG_NUMBER = 0x1f;
+const INDEFINITE_LENGTH = 0x80;
+const END_OF_CONTENTS_SIZE = 2;
+
+/** The position of one BER value in `bytes`. Reading an element copies nothing. */
+export interface BerElement {
+  readonly bytes: Uint8Array;
+  /** The first identifier octet. */
+  readonly tag: number;
+  readonly depth: number;
+  readonly start: number;
+  readonly contentStart: number;
+  readonly contentEnd: number;
+  readonly end: number;
+}
+
+export function createBerError(message: string): InspectionError {
+  return new InspectionError('malformed_input', message);
+}
+
+/** Reads the element at `start`, which must end at or before `limit`. */
+export function readElement(
+  bytes: Uint8Array,
+  start = 0,
+  limit = bytes.length,
+  depth = 1,
+): BerElement {
+  if (depth > MAX_STRUCTURE_DEPTH) {
+    const message = `ASN.1 depth exceeds ${MAX_STRUCTURE_DEPTH} at offset ${start}`;
+    throw new InspectionError('malformed_input', message, 'structure_depth');
+  }
+  const tag = bytes[start] ?? 0;
+  let offset = start + 1;
+  if ((tag & HIGH_TAG_NUMBER) === HIGH_TAG_NUMBER) {
+    while (offset < limit && (bytes[offset] ?? 0) >= 0x80) offset++;
+    offset++;
+  }
+  if (offset >= limit) throw createBerError(`ASN.1 header at offset ${start} is truncated`);
+
+  const lengthOctet = bytes[offset++] ?? 0;
+  if (lengthOctet === INDEFINITE_LENGTH) {
+    if (!(tag & CONSTRUCTED_BIT)) {
+      throw createBerError(`Primitive ASN.1 element at offset ${start} has an indefinite length`);
+    }
+    const contentEnd = findEndOfContents(bytes, offset, limit, depth + 1);
+    const end = contentEnd + END_OF_CONTENTS_SIZE;
+    return { bytes, tag, depth, start, contentStart: offset, contentEnd, end };
+  }
+
+  let length = lengthOctet;
+  if (lengthOctet > INDEFINITE_LENGTH) {
+    length = 0;
+    for (let count = lengthOctet - INDEFINITE_LENGTH; count > 0; count--) {
+      length = length * 256 + (bytes[offset++] ?? 0);
+    }
+  }
+  const end = offset + length;
+  if (end > limit) {
+    throw createBerError(`ASN.1 element at offset ${start} ends at ${end}, past limit ${limit}`);
+  }
+  return { bytes, tag, depth, start, contentStart: offset, contentEnd: end, end };
+}
+
+function findEndOfContents(bytes: Uint8Array, start: number, limit: number, depth: number): number {
+  let offset = start;
+  while (offset + END_OF_CONTENTS_SIZE > limit || bytes[offset] !== 0 || bytes[offset + 1] !== 0) {
+    offset = readElement(bytes, offset, limit, depth).end;
+  }
+  return offset;
+}
+
+export function readChildren(parent: BerElement): BerElement[] {
+  if (!(parent.tag & CONSTRUCTED_BIT)) {
+    throw createBerError(`ASN.1 element at offset ${parent.start} is not constructed`);
+  }
+  const children: BerElement[] = [];
+  for (let offset = parent.contentStart; offset < parent.contentEnd;) {
+    const child = readElement(parent.bytes, offset, parent.contentEnd, parent.depth + 1);
+    children.push(child);
+    offset = child.end;
+  }
+  return children;
+}
+
+/** Returns `element`, or throws when it is absent or has a tag other than `expectedTag`. */
+export function requireTag(element: BerElement | undefined, expectedTag: number): BerElement {
+  if (element?.tag !== expectedTag) {
+    throw createBerError(`Expected ASN.1 tag ${expectedTag}, found ${element?.tag ?? 'none'}`);
+  }
+  return element;
+}
+
+/** The identifier octet of a constructed, context-specific `[tagNumber]`. */
+export function getContextTag(tagNumber: number): number {
+  return 0xa0 | tagNumber;
+}
+
+export function getContents({ bytes, contentStart, contentEnd }: BerElement): Uint8Array {
+  return bytes.subarray(contentStart, contentEnd);
+}
+
+/** The element as transmitted, header included. */
+export function getEncoding({ bytes, start, end }: BerElement): Uint8Array {
+  return bytes.subarray(start, end);
+}

@@ -1,0 +1,17 @@
+import type { CryptoProvider } from './crypto/provider';
+import type { TrustList } from './trust-list/schema';
+
+/** What a long computation needs from its caller. */
+export interface TaskContext {
+  crypto: CryptoProvider;
+  /**
+   * Awaited between slices of work. The app uses it to let the UI render, and rejects to cancel:
+   * a `catch` in the core must never swallow that rejection.
+   */
+  yieldControl?: () => Promise<void>;
+}
+
+export interface VerificationContext extends TaskContext {
+  trustLists: readonly TrustList[];
+  currentTime: Date;
+}
