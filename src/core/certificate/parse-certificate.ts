@@ -1,0 +1,75 @@
+import { toHex } from '@exodus/bytes/hex.js';
+
+import {
+  type BerElement,
+  getContextTag,
+  getEncoding,
+  readChildren,
+  readElement,
+  requireTag,
+  Tag,
+} from '../asn1/ber';
+import { readOctetString, readSerialNumber, readTime } from '../asn1/values';
+import { type DistinguishedName, getNameKey, readName, readNameKey } from './distinguished-name';
+import { decodeExtension, type Extension, ExtensionId, readTaggedExtensions } from './extensions';
+import { readSignedObject, type SignedObject } from './signed-object';
+
+/** An X.509 certificate (RFC 5280 §4.1). Its byte arrays are views of the parsed input. */
+export interface Certificate extends SignedObject {
+  der: Uint8Array;
+  /** See `readSerialNumber`. */
+  serialNumber: string;
+  issuer: DistinguishedName;
+  subject: DistinguishedName;
+  /** See `getNameKey`. */
+  issuerKey: string;
+  subjectKey: string;
+  notBefore: Date;
+  notAfter: Date;
+  /** The encoded SubjectPublicKeyInfo. */
+  publicKey: Uint8Array;
+  /** The subject key identifier in lower-case hexadecimal. */
+  keyIdentifier: string | null;
+  extensions: Extension[];
+}
+
+/** Throws `malformed_input` when `der` does not start with a certificate. */
+export function parseCertificate(der: Uint8Array): Certificate {
+  const element = readElement(der);
+  const { signedObject, tbsFields } = readSignedObject(element);
+  const [serialNumber, , issuerField, validity, subjectField, publicKey, ...optionalFields] =
+    skipVersion(tbsFields);
+  const [notBefore, notAfter] = readChildren(requireTag(validity, Tag.Sequence));
+  const issuer = readName(issuerField);
+  const subject = readName(subjectField);
+  const extensions = readTaggedExtensions(
+    optionalFields.find(({ tag }) => tag === getContextTag(3)),
+  );
+  return {
+    ...signedObject,
+    der: getEncoding(element),
+    serialNumber: readSerialNumber(serialNumber),
+    issuer,
+    subject,
+    issuerKey: getNameKey(issuer),
+    subjectKey: getNameKey(subject),
+    notBefore: readTime(notBefore),
+    notAfter: readTime(notAfter),
+    publicKey: getEncoding(requireTag(publicKey, Tag.Sequence)),
+    keyIdentifier: decodeExtension(extensions, ExtensionId.SubjectKeyIdentifier, (value) =>
+      toHex(readOctetString(value)),
+    ),
+    extensions,
+  };
+}
+
+/** Returns `parseCertificate(der).subjectKey` without decoding the other fields. */
+export function readSubjectKey(der: Uint8Array): string {
+  const [tbs] = readChildren(readElement(der));
+  const [, , , , subject] = skipVersion(readChildren(requireTag(tbs, Tag.Sequence)));
+  return readNameKey(subject);
+}
+
+function skipVersion(tbsFields: BerElement[]): BerElement[] {
+  return tbsFields[0]?.tag === getContextTag(0) ? tbsFields.slice(1) : tbsFields;
+}
