@@ -1,3 +1,4 @@
+import type { HashCache } from './crypto/hash-cache';
 import type { CryptoProvider } from './crypto/provider';
 import type { TrustList } from './trust-list/schema';
 
@@ -9,6 +10,8 @@ export interface TaskContext {
    * a `catch` in the core must never swallow that rejection.
    */
   yieldControl?: () => Promise<void>;
+  /** Set by `inspectDocument`, so that the signatures of one document share their hashing. */
+  hashCache?: HashCache;
 }
 
 export interface VerificationContext extends TaskContext {

@@ -1,5 +1,5 @@
 import { InspectionError } from '../errors';
-import { MAX_STRUCTURE_DEPTH } from '../limits';
+import { MAX_ELEMENT_COUNT, MAX_STRUCTURE_DEPTH } from '../limits';
 
 /** Identifier octets (X.690 §8.1.2). */
 export const Tag = {
@@ -17,9 +17,18 @@ export const Tag = {
 } as const;
 
 export const CONSTRUCTED_BIT = 0x20;
+export const END_OF_CONTENTS_SIZE = 2;
 const HIGH_TAG_NUMBER = 0x1f;
+const MAX_TAG_SIZE = 6;
 const INDEFINITE_LENGTH = 0x80;
-const END_OF_CONTENTS_SIZE = 2;
+
+export interface BerHeader {
+  /** The first identifier octet. */
+  readonly tag: number;
+  readonly contentStart: number;
+  /** Null when the length is indefinite. */
+  readonly contentEnd: number | null;
+}
 
 /** The position of one BER value in `bytes`. Reading an element copies nothing. */
 export interface BerElement {
@@ -37,22 +46,25 @@ export function createBerError(message: string): InspectionError {
   return new InspectionError('malformed_input', message);
 }
 
-/** Reads the element at `start`, which must end at or before `limit`. */
-export function readElement(
-  bytes: Uint8Array,
-  start = 0,
-  limit = bytes.length,
-  depth = 1,
-): BerElement {
+export function checkDepth(depth: number): void {
   if (depth > MAX_STRUCTURE_DEPTH) {
-    const message = `ASN.1 depth exceeds ${MAX_STRUCTURE_DEPTH} at offset ${start}`;
+    const message = `ASN.1 depth exceeds ${MAX_STRUCTURE_DEPTH}`;
     throw new InspectionError('malformed_input', message, 'structure_depth');
   }
+}
+
+export function checkElementCount(count: number, maxCount = MAX_ELEMENT_COUNT): void {
+  if (count > maxCount) throw createBerError(`ASN.1 value has more than ${maxCount} elements`);
+}
+
+/** Reads the header at `start`. Contents of a definite length must end at or before `limit`. */
+export function readHeader(bytes: Uint8Array, start: number, limit: number): BerHeader {
   const tag = bytes[start] ?? 0;
   let offset = start + 1;
   if ((tag & HIGH_TAG_NUMBER) === HIGH_TAG_NUMBER) {
-    while (offset < limit && (bytes[offset] ?? 0) >= 0x80) offset++;
-    offset++;
+    const tagLimit = Math.min(limit, start + MAX_TAG_SIZE);
+    while (offset < tagLimit && (bytes[offset] ?? 0) >= 0x80) offset++;
+    if (offset++ === tagLimit) throw createBerError(`ASN.1 tag at offset ${start} does not end`);
   }
   if (offset >= limit) throw createBerError(`ASN.1 header at offset ${start} is truncated`);
 
@@ -61,9 +73,7 @@ export function readElement(
     if (!(tag & CONSTRUCTED_BIT)) {
       throw createBerError(`Primitive ASN.1 element at offset ${start} has an indefinite length`);
     }
-    const contentEnd = findEndOfContents(bytes, offset, limit, depth + 1);
-    const end = contentEnd + END_OF_CONTENTS_SIZE;
-    return { bytes, tag, depth, start, contentStart: offset, contentEnd, end };
+    return { tag, contentStart: offset, contentEnd: null };
   }
 
   let length = lengthOctet;
@@ -77,25 +87,55 @@ export function readElement(
   if (end > limit) {
     throw createBerError(`ASN.1 element at offset ${start} ends at ${end}, past limit ${limit}`);
   }
-  return { bytes, tag, depth, start, contentStart: offset, contentEnd: end, end };
+  return { tag, contentStart: offset, contentEnd: end };
 }
 
-function findEndOfContents(bytes: Uint8Array, start: number, limit: number, depth: number): number {
+export function isEndOfContents(bytes: Uint8Array, offset: number, limit: number): boolean {
+  return bytes[offset] === 0 && bytes[offset + 1] === 0 && offset + END_OF_CONTENTS_SIZE <= limit;
+}
+
+/** Reads the element at `start`, which must end at or before `limit`. */
+export function readElement(
+  bytes: Uint8Array,
+  start = 0,
+  limit = bytes.length,
+  depth = 1,
+): BerElement {
+  checkDepth(depth);
+  const { tag, contentStart, contentEnd } = readHeader(bytes, start, limit);
+  if (contentEnd !== null) {
+    return { bytes, tag, depth, start, contentStart, contentEnd, end: contentEnd };
+  }
+  const end = findIndefiniteEnd(bytes, contentStart, limit, depth);
+  return { bytes, tag, depth, start, contentStart, contentEnd: end - END_OF_CONTENTS_SIZE, end };
+}
+
+function findIndefiniteEnd(bytes: Uint8Array, start: number, limit: number, depth: number): number {
   let offset = start;
-  while (offset + END_OF_CONTENTS_SIZE > limit || bytes[offset] !== 0 || bytes[offset + 1] !== 0) {
-    offset = readElement(bytes, offset, limit, depth).end;
+  let elementCount = 0;
+  for (let openCount = 1; openCount > 0;) {
+    if (isEndOfContents(bytes, offset, limit)) {
+      offset += END_OF_CONTENTS_SIZE;
+      openCount--;
+      continue;
+    }
+    checkDepth(depth + openCount);
+    checkElementCount(++elementCount);
+    const { contentStart, contentEnd } = readHeader(bytes, offset, limit);
+    if (contentEnd === null) openCount++;
+    offset = contentEnd ?? contentStart;
   }
   return offset;
 }
 
-export function readChildren(parent: BerElement): BerElement[] {
+export function readChildren(parent: BerElement, maxCount = MAX_ELEMENT_COUNT): BerElement[] {
   if (!(parent.tag & CONSTRUCTED_BIT)) {
     throw createBerError(`ASN.1 element at offset ${parent.start} is not constructed`);
   }
   const children: BerElement[] = [];
   for (let offset = parent.contentStart; offset < parent.contentEnd;) {
     const child = readElement(parent.bytes, offset, parent.contentEnd, parent.depth + 1);
-    children.push(child);
+    checkElementCount(children.push(child), maxCount);
     offset = child.end;
   }
   return children;

@@ -17,6 +17,7 @@ export type SignatureAlgorithm =
 
 export interface Hash {
   update(bytes: Uint8Array): unknown;
+  copy(): Hash;
   digest(): Uint8Array;
 }
 
@@ -32,8 +33,15 @@ export interface SignatureCheck {
 /** `unsupported` means that the key or algorithm cannot be used, so nothing was checked. */
 export type SignatureOutcome = 'verified' | 'mismatch' | 'unsupported';
 
+/** For megabytes of input: on Hermes, @exodus/bytes converts byte by byte in JavaScript. */
+export interface NativeCodec {
+  decodeLatin1(bytes: Uint8Array): string;
+  /** Takes unpadded text, and skips every character that is outside the base64 alphabet. */
+  decodeBase64(text: string): Uint8Array;
+}
+
 /** The primitives that are too slow in JavaScript without a JIT. */
-export interface CryptoProvider {
+export interface CryptoProvider extends NativeCodec {
   createHash(algorithm: HashAlgorithm): Hash;
   verifySignature(check: SignatureCheck): SignatureOutcome;
 }
