@@ -1,0 +1,95 @@
+const PREFIX = String.raw`(?:[^\s<>:/!?]+:)?`;
+const ROOT_PATTERN = new RegExp(`^<${PREFIX}FatturaElettronica(Semplificata)?(?:[\\s/>]|$)`);
+const MAX_ROOT_NAME_LENGTH = 256;
+
+/** A comment, a processing instruction, a declaration up to its `<` or `>`, or an element's start. */
+const PROLOG_TOKEN_PATTERN =
+  /<!--[^]*?(?:-->|$)|<\?[^]*?(?:\?>|$)|(<!)(?:"[^"]*"|'[^']*'|[^"'<>]+){0,64}|(<)/g;
+
+const SECTION_TERMINATORS = { '<!--': '-->', '<?': '?>', '<![CDATA[': ']]>' } as const;
+type SectionOpener = keyof typeof SECTION_TERMINATORS;
+
+export interface InvoiceMarkup {
+  /** Only tags and character data, with the line numbers of the source. */
+  markup: string;
+  isSimplified: boolean;
+  hasDoctype: boolean;
+}
+
+/**
+ * Returns null unless the root element is FatturaPA, having read only the prolog. The namespace is
+ * not checked, because real files misspell or omit it.
+ */
+export function extractInvoiceMarkup(text: string): InvoiceMarkup | null {
+  let hasDoctype = false;
+  for (const token of text.matchAll(PROLOG_TOKEN_PATTERN)) {
+    if (token[1]) hasDoctype = true;
+    if (!token[2]) continue;
+
+    const root = ROOT_PATTERN.exec(text.slice(token.index, token.index + MAX_ROOT_NAME_LENGTH));
+    if (!root) return null;
+    const prologLineBreaks = keepLineBreaks(text.slice(0, token.index));
+    const markup = prologLineBreaks + flattenSections(text.slice(token.index));
+    return { markup, isSimplified: root[1] !== undefined, hasDoctype };
+  }
+  return null;
+}
+
+/**
+ * Removes comments and processing instructions, and escapes CDATA. fast-xml-parser lets a quote
+ * extend a processing instruction past its `?>`, so one inside an unsigned signature element could
+ * otherwise hide signed elements or expose forged ones.
+ */
+function flattenSections(text: string): string {
+  if (!text.includes('<!') && !text.includes('<?')) return text;
+
+  const openerPattern = /<!--|<\?|<!\[CDATA\[/g;
+  let result = '';
+  let offset = 0;
+  for (let match = openerPattern.exec(text); match; match = openerPattern.exec(text)) {
+    const terminator = SECTION_TERMINATORS[match[0] as SectionOpener];
+    const endIndex = text.indexOf(terminator, openerPattern.lastIndex);
+    result += text.slice(offset, match.index);
+    if (endIndex === -1) return result;
+
+    const content = text.slice(openerPattern.lastIndex, endIndex);
+    result += match[0] === '<![CDATA[' ? escapeText(content) : wrapLineBreaks(content);
+    offset = openerPattern.lastIndex = endIndex + terminator.length;
+  }
+  return result + text.slice(offset);
+}
+
+function keepLineBreaks(text: string): string {
+  return text.replace(/[^\n]+/g, '');
+}
+
+/** Line breaks inside a tag keep the line numbers without becoming part of a value. */
+function wrapLineBreaks(text: string): string {
+  return text.includes('\n') ? `<Comment${keepLineBreaks(text)}/>` : '';
+}
+
+function escapeText(text: string): string {
+  return text.replaceAll('&', '&amp;').replaceAll('<', '&lt;');
+}
+
+/** Returns a function that cuts the named elements out of markup without scanning their tags. */
+export function createElementRemover(localNames: string[]): (markup: string) => string {
+  const startTagPattern = new RegExp(`<(${PREFIX}(?:${localNames.join('|')}))>`, 'g');
+
+  return (markup) => {
+    let result = '';
+    let offset = 0;
+    startTagPattern.lastIndex = 0;
+    for (let match = startTagPattern.exec(markup); match; match = startTagPattern.exec(markup)) {
+      const endTag = `</${match[1]}>`;
+      const endIndex = markup.indexOf(endTag, startTagPattern.lastIndex);
+      const content = markup.slice(startTagPattern.lastIndex, endIndex);
+      // An unclosed or nested element is left to the parser.
+      if (endIndex === -1 || content.includes(`<${match[1]}`)) break;
+
+      result += markup.slice(offset, match.index);
+      offset = startTagPattern.lastIndex = endIndex + endTag.length;
+    }
+    return result + markup.slice(offset);
+  };
+}
