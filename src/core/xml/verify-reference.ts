@@ -1,0 +1,115 @@
+import { areBytesEqual } from '../bytes';
+import type { TaskContext } from '../context';
+import { computeDigest } from '../crypto/compute-digest';
+import type { HashAlgorithm } from '../crypto/provider';
+import {
+  DEFAULT_CANONICALIZATION,
+  DSIG_NAMESPACE,
+  getAlgorithmUri,
+  readCanonicalizationMethod,
+  readHashAlgorithm,
+} from './algorithm-uris';
+import { canonicalize, type XmlSubset } from './canonicalize';
+import type { CanonicalizationMethod } from './render-start-tag';
+import { isSignature, requireElementById, type SignedDocument } from './signed-document';
+import {
+  findAncestorOrSelf,
+  findElements,
+  getAttribute,
+  getText,
+  readBase64,
+  requireElement,
+  resolvePrefix,
+  type XmlElement,
+  XmlError,
+} from './xml-tree';
+
+export interface ReferenceCheck {
+  /** `incomplete_coverage`: the reference points outside the file or selects nothing. */
+  status: 'intact' | 'digest_mismatch' | 'unsupported_algorithm' | 'incomplete_coverage';
+  /** The referenced element; the root for a reference to the document. */
+  target: XmlElement | null;
+  hash: HashAlgorithm | null;
+}
+
+type ElementFilter = NonNullable<XmlSubset['isExcluded']>;
+
+const ENVELOPED_TRANSFORM = `${DSIG_NAMESPACE}enveloped-signature`;
+const XPATH_TRANSFORM = 'http://www.w3.org/TR/1999/REC-xpath-19991116';
+const XPATH_FILTER_2_TRANSFORM = 'http://www.w3.org/2002/06/xmldsig-filter2';
+
+const XPATH_PATTERN = /^not\(ancestor-or-self::([^:]+):Signature\)$/;
+const XPATH_FILTER_2_PATTERN = /^\/descendant::([^:]+):Signature$/;
+const XPOINTER_ID_PATTERN = /^#xpointer\(id\((["'])([^"']+)\1\)\)$/;
+
+/** Checks the digest of one `ds:Reference` of `signature`. Throws `XmlError` when it is malformed. */
+export async function verifyReference(
+  reference: XmlElement,
+  signature: XmlElement,
+  document: SignedDocument,
+  context: TaskContext,
+): Promise<ReferenceCheck> {
+  const hash = readHashAlgorithm(requireElement(reference, 'DigestMethod'));
+  const expectedDigest = readBase64(requireElement(reference, 'DigestValue'));
+  if (!expectedDigest) throw new XmlError('DigestValue is not base64');
+
+  const uri = getAttribute(reference, 'URI');
+  if (uri === undefined || !(uri === '' || uri.startsWith('#'))) {
+    return { status: 'incomplete_coverage', target: null, hash };
+  }
+  const isDocument = uri === '' || uri === '#xpointer(/)';
+  const target = isDocument
+    ? document.root
+    : requireElementById(document, XPOINTER_ID_PATTERN.exec(uri)?.[2] ?? uri.slice(1));
+
+  const transforms = readTransforms(reference, signature);
+  if (!hash || !transforms) return { status: 'unsupported_algorithm', target, hash };
+  const { isExcluded, method } = transforms;
+  if (findAncestorOrSelf(target, isExcluded)) {
+    return { status: 'incomplete_coverage', target: null, hash };
+  }
+
+  // XML Signature §4.4.3.3: only a full XPointer selects comments.
+  const withComments = method.withComments && uri.startsWith('#xpointer(');
+  const subset = { apex: isDocument ? document : target, isExcluded };
+  const parts = await canonicalize(subset, { ...method, withComments }, document.budget, context);
+  const digest = await computeDigest(hash, parts, context);
+  const status = areBytesEqual(digest, expectedDigest) ? 'intact' : 'digest_mismatch';
+  return { status, target, hash };
+}
+
+/**
+ * Accepts filters that remove signatures, then at most one canonicalization. Any other transform
+ * could leave content unsigned, and gives null.
+ */
+function readTransforms(
+  reference: XmlElement,
+  signature: XmlElement,
+): { isExcluded: ElementFilter; method: CanonicalizationMethod } | null {
+  const transforms = findElements(reference, 'Transforms', 'Transform');
+  const lastTransform = transforms[transforms.length - 1];
+  const method = lastTransform ? readCanonicalizationMethod(lastTransform) : null;
+  const filters = method ? transforms.slice(0, -1) : transforms;
+
+  let isExcluded: ElementFilter = () => false;
+  for (const filter of filters) {
+    if (removesAllSignatures(filter)) isExcluded = isSignature;
+    else if (getAlgorithmUri(filter) !== ENVELOPED_TRANSFORM) return null;
+    else if (isExcluded !== isSignature) isExcluded = (element) => element === signature;
+  }
+  return { isExcluded, method: method ?? DEFAULT_CANONICALIZATION };
+}
+
+function removesAllSignatures(transform: XmlElement): boolean {
+  const [xpath, ...otherXpaths] = findElements(transform, 'XPath');
+  if (!xpath || otherXpaths.length > 0) return false;
+
+  const algorithmUri = getAlgorithmUri(transform);
+  const isSubtraction =
+    algorithmUri === XPATH_FILTER_2_TRANSFORM && getAttribute(xpath, 'Filter') === 'subtract';
+  if (!isSubtraction && algorithmUri !== XPATH_TRANSFORM) return false;
+
+  const pattern = isSubtraction ? XPATH_FILTER_2_PATTERN : XPATH_PATTERN;
+  const prefix = pattern.exec(getText(xpath).replace(/\s+/g, ''))?.[1];
+  return prefix !== undefined && resolvePrefix(xpath.scope, prefix) === DSIG_NAMESPACE;
+}

@@ -1,0 +1,156 @@
+import type { Certificate } from '../certificate/parse-certificate';
+import { verifyTimestampToken } from '../cms/verify-timestamp';
+import type { VerificationContext } from '../context';
+import { InspectionError } from '../errors';
+import { MAX_SIGNER_COUNT } from '../limits';
+import type { SignatureEvidence } from '../verdict/evidence';
+import type { Timestamp } from '../verdict/schema';
+import {
+  DEFAULT_CANONICALIZATION,
+  DSIG_NAMESPACE,
+  readCanonicalizationMethod,
+} from './algorithm-uris';
+import { canonicalize } from './canonicalize';
+import { readCertificates } from './signature-certificates';
+import { isSignature, parseSignedDocument, type SignedDocument } from './signed-document';
+import { readUnsignedProperties } from './unsigned-properties';
+import { verifyXmlSignature } from './verify-xml-signature';
+import {
+  findAncestorOrSelf,
+  findElements,
+  readBase64,
+  readDateTime,
+  requireElement,
+  type XmlElement,
+  XmlError,
+} from './xml-tree';
+
+const SIGNATURE_TAG_PATTERN = /[<:](?:Signature|SignatureValue|SignedInfo)[\s/>]/;
+
+/** Returns one entry for each top-level signature. Damage gives `signature_unreadable`, never []. */
+export async function verifyXadesSignatures(
+  text: string,
+  context: VerificationContext,
+): Promise<SignatureEvidence[]> {
+  if (!text.includes('Signature') || !SIGNATURE_TAG_PATTERN.test(text)) return [];
+
+  let document: SignedDocument;
+  try {
+    document = await parseSignedDocument(text, context);
+  } catch (error) {
+    if (!(error instanceof XmlError)) throw error;
+    const isSigned = text.includes(DSIG_NAMESPACE) || text.includes('SignedInfo');
+    return isSigned ? [createUnreadableEvidence()] : [];
+  }
+
+  const signerCount = document.elements.filter(isSignature).length;
+  if (signerCount > MAX_SIGNER_COUNT) {
+    const message = `XML has ${signerCount} signatures, more than ${MAX_SIGNER_COUNT}`;
+    throw new InspectionError('malformed_input', message, 'signer_count');
+  }
+
+  const evidence: SignatureEvidence[] = [];
+  for (const signature of document.signatures) {
+    const requiredTargets = listContentElements(signature, document);
+    evidence.push(await verifySignature(signature, requiredTargets, document, context));
+  }
+  if (document.elements.some(isOrphanedSignedInfo)) evidence.push(createUnreadableEvidence());
+  return evidence;
+}
+
+/** What remains of a signature whose element name or namespace was damaged. */
+function isOrphanedSignedInfo(element: XmlElement): boolean {
+  return element.localName === 'SignedInfo' && !findAncestorOrSelf(element, isSignature);
+}
+
+/** The root; or, when the signature is the root, the objects in which it envelops the content. */
+function listContentElements(signature: XmlElement, { root }: SignedDocument): XmlElement[] | null {
+  if (signature !== root) return [root];
+  const objects = findElements(signature, 'Object').filter(
+    (object) => findElements(object, 'QualifyingProperties').length === 0,
+  );
+  // A manifest stands for content that is elsewhere.
+  const hasManifest = findElements(signature, 'Object', 'Manifest').length > 0;
+  return objects.length > 0 && !hasManifest ? objects : null;
+}
+
+async function verifySignature(
+  signature: XmlElement,
+  requiredTargets: XmlElement[] | null,
+  document: SignedDocument,
+  context: VerificationContext,
+): Promise<SignatureEvidence> {
+  try {
+    const unsignedProperties = readUnsignedProperties(signature);
+    const extraCertificates = readCertificates(unsignedProperties.certificates);
+    const { certificates, signedProperties, ...result } = await verifyXmlSignature(
+      { signature, document, requiredTargets, extraCertificates },
+      context,
+    );
+    const signatureValue = requireElement(signature, 'SignatureValue');
+
+    const timestamps: Timestamp[] = [];
+    for (const token of unsignedProperties.timestampTokens) {
+      timestamps.push(
+        await verifyTimestamp(token, signatureValue, certificates, document, context),
+      );
+    }
+    const countersignatures: SignatureEvidence[] = [];
+    for (const element of unsignedProperties.countersignatures) {
+      countersignatures.push(await verifySignature(element, [signatureValue], document, context));
+    }
+
+    const [signingTime] = findElements(
+      signedProperties,
+      'SignedSignatureProperties',
+      'SigningTime',
+    );
+    return {
+      ...result,
+      location: { type: 'xml' },
+      embeddedCertificates: certificates,
+      declaredTime: signingTime ? readDateTime(signingTime) : null,
+      timestamps,
+      revocationData: unsignedProperties.revocationData,
+      countersignatures,
+    };
+  } catch (error) {
+    if (error instanceof XmlError) return createUnreadableEvidence();
+    throw error;
+  }
+}
+
+/** EN 319 132-1 §5.3: the token is over the canonical `ds:SignatureValue` element. */
+async function verifyTimestamp(
+  token: XmlElement,
+  signatureValue: XmlElement,
+  certificates: Certificate[],
+  { budget }: SignedDocument,
+  context: VerificationContext,
+): Promise<Timestamp> {
+  const [methodElement] = findElements(token.parent ?? undefined, 'CanonicalizationMethod');
+  const method = methodElement
+    ? readCanonicalizationMethod(methodElement)
+    : DEFAULT_CANONICALIZATION;
+  const tokenBytes = readBase64(token);
+  if (!method || !tokenBytes) {
+    return { type: 'signature', status: 'broken', time: null, authorityName: null };
+  }
+  const messageParts = await canonicalize({ apex: signatureValue }, method, budget, context);
+  return verifyTimestampToken(tokenBytes, messageParts, 'signature', context, certificates);
+}
+
+function createUnreadableEvidence(): SignatureEvidence {
+  return {
+    location: { type: 'xml' },
+    integrity: 'signature_unreadable',
+    signerCertificate: null,
+    embeddedCertificates: [],
+    signatureAlgorithm: null,
+    digestAlgorithm: null,
+    declaredTime: null,
+    timestamps: [],
+    revocationData: { crls: [], ocspResponses: [] },
+    countersignatures: [],
+  };
+}
