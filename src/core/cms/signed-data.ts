@@ -1,0 +1,68 @@
+import {
+  type BerElement,
+  createBerError,
+  getContextTag,
+  getEncoding,
+  requireTag,
+  Tag,
+} from '../asn1/ber';
+import { BerCursor, type ChunkRanges } from '../asn1/ber-cursor';
+import { readOrNull } from '../asn1/read-or-null';
+import { readObjectIdentifier } from '../asn1/values';
+import { type Certificate, parseCertificate } from '../certificate/parse-certificate';
+import type { RevocationData } from '../verdict/evidence';
+import { readList } from './attributes';
+import { ContentType } from './identifiers';
+import { readRevocationChoices } from './revocation-data';
+import { readSignerInfos, type SignerInfo } from './signer-info';
+
+/** RFC 5652 §5.1. Its byte arrays are views of the parsed input, and none overlaps the content. */
+export interface SignedData {
+  contentType: string;
+  /** Null for a detached signature. */
+  contentChunks: ChunkRanges | null;
+  certificates: Certificate[];
+  revocationData: RevocationData;
+  signers: SignerInfo[];
+}
+
+/** Skips attribute certificates and unreadable entries: no signature covers this list. */
+export function readCertificates(list: BerElement | undefined): Certificate[] {
+  return readList(list)
+    .filter(({ tag }) => tag === Tag.Sequence)
+    .flatMap((element) => readOrNull(() => parseCertificate(getEncoding(element))) ?? []);
+}
+
+function readContentChunks(cursor: BerCursor): ChunkRanges | null {
+  if (cursor.isAtEnd()) return null;
+  cursor.enter(getContextTag(0));
+  const chunks = cursor.isAtEnd() ? null : cursor.readOctetChunks();
+  cursor.leave();
+  return chunks;
+}
+
+/** Parses a ContentInfo that holds SignedData, ignoring what follows it. Copies no content. */
+export function parseSignedData(bytes: Uint8Array): SignedData {
+  const cursor = new BerCursor(bytes);
+  cursor.enter(Tag.Sequence);
+  const outerType = readObjectIdentifier(cursor.read());
+  if (outerType !== ContentType.SignedData) {
+    throw createBerError(`Expected content type ${ContentType.SignedData}, found ${outerType}`);
+  }
+  cursor.enter(getContextTag(0));
+  cursor.enter(Tag.Sequence);
+  // The version and the digest algorithms only announce what each SignerInfo states again.
+  requireTag(cursor.read(), Tag.Integer);
+  requireTag(cursor.read(), Tag.Set);
+
+  cursor.enter(Tag.Sequence);
+  const contentType = readObjectIdentifier(cursor.read());
+  const contentChunks = readContentChunks(cursor);
+  cursor.leave();
+
+  const certificates = readCertificates(cursor.readOptional(getContextTag(0)));
+  const revocationData = readRevocationChoices(cursor.readOptional(getContextTag(1)));
+  const signers = readSignerInfos(cursor.read());
+  cursor.leave();
+  return { contentType, contentChunks, certificates, revocationData, signers };
+}

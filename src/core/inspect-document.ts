@@ -1,0 +1,102 @@
+import { toHex } from '@exodus/bytes/hex.js';
+
+import { detectContentType, detectMagicType } from './container/content-type';
+import { PDF_MIME, XML_MIME } from './container/file-types';
+import { openEnvelopes } from './container/open-envelopes';
+import type { VerificationContext } from './context';
+import { computeDigest } from './crypto/compute-digest';
+import { InspectionError } from './errors';
+import type { EnvelopeType, Inspection } from './inspection-schema';
+import { readInvoiceFile } from './invoice/read-invoice-file';
+import { summarizeInvoiceFile } from './invoice/summarize-invoice-file';
+import { MAX_FILE_SIZE } from './limits';
+import { verifyPdf } from './pdf/verify-pdf';
+import { checkSignerCount, countSigners } from './signer-limit';
+import { evaluateSignatures } from './verdict/evaluate-signatures';
+import type { SignatureEvidence } from './verdict/evidence';
+import { decodeXml } from './xml/decode-xml';
+import { verifyXadesSignatures } from './xml/verify-xades';
+
+export interface InputFile {
+  bytes: Uint8Array;
+  fileName: string;
+}
+
+export interface InspectedDocument {
+  inspection: Inspection;
+  /** The innermost document. It can be a view of a larger buffer, such as the input's. */
+  content: Uint8Array;
+}
+
+interface ContentFindings extends Pick<Inspection, 'documentTimestamps' | 'invoice'> {
+  signatures: SignatureEvidence[];
+}
+
+const NO_FINDINGS: ContentFindings = { signatures: [], documentTimestamps: [], invoice: null };
+
+function getBareEnvelopeType({ bytes, fileName }: InputFile): EnvelopeType {
+  const mime = detectMagicType(bytes, fileName);
+  if (mime === PDF_MIME) return 'pades';
+  if (mime === XML_MIME) return 'xml_plain';
+  const message = `Expected a signed envelope, PDF or XML, found ${mime ?? 'an unknown type'}`;
+  throw new InspectionError('unsupported_format', message);
+}
+
+async function inspectContent(
+  content: Uint8Array,
+  mime: string,
+  context: VerificationContext,
+): Promise<ContentFindings> {
+  if (mime === PDF_MIME) return { ...NO_FINDINGS, ...(await verifyPdf(content, context)) };
+  if (mime !== XML_MIME) return NO_FINDINGS;
+  const text = decodeXml(content);
+  const signatures = await verifyXadesSignatures(text, context);
+  const invoiceFile = readInvoiceFile(text);
+  return { ...NO_FINDINGS, signatures, invoice: invoiceFile && summarizeInvoiceFile(invoiceFile) };
+}
+
+/** An envelope's verdict is about bytes, so it stands when the document in it cannot be read. */
+function isUnreadableContent(error: unknown): boolean {
+  return error instanceof InspectionError && error.exceededLimit === null;
+}
+
+/**
+ * Opens a file and verifies every signature in it. Throws `InspectionError` to refuse the file.
+ * `file.bytes` is never changed.
+ */
+export async function inspectDocument(
+  file: InputFile,
+  context: VerificationContext,
+): Promise<InspectedDocument> {
+  if (file.bytes.length > MAX_FILE_SIZE) {
+    const message = `File has ${file.bytes.length} bytes, more than ${MAX_FILE_SIZE}`;
+    throw new InspectionError('file_too_large', message);
+  }
+  const envelopes = await openEnvelopes(file.bytes, context);
+  const { content, envelopeCount, hashCache } = envelopes;
+  const envelopeType = envelopeCount > 0 ? 'cades' : getBareEnvelopeType(file);
+  const innerMime = detectContentType(content, file.fileName);
+
+  const contentContext = { ...context, hashCache };
+  const findings = await inspectContent(content, innerMime, contentContext).catch(
+    (error: unknown) => {
+      if (envelopeCount > 0 && isUnreadableContent(error)) return NO_FINDINGS;
+      throw error;
+    },
+  );
+  const signatures = [...envelopes.signatures, ...findings.signatures];
+  checkSignerCount(countSigners(signatures));
+
+  const inspection: Inspection = {
+    envelopeType,
+    nestingDepth: envelopeCount,
+    innerMime,
+    innerSize: content.length,
+    innerSha256: toHex(await computeDigest('sha256', [content], contentContext)),
+    ...(await evaluateSignatures(signatures, context)),
+    documentTimestamps: findings.documentTimestamps,
+    invoice: findings.invoice,
+    verifiedAt: context.currentTime.toISOString(),
+  };
+  return { inspection, content };
+}
