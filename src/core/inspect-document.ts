@@ -7,8 +7,7 @@ import type { VerificationContext } from './context';
 import { computeDigest } from './crypto/compute-digest';
 import { InspectionError } from './errors';
 import type { EnvelopeType, Inspection } from './inspection-schema';
-import { readInvoiceFile } from './invoice/read-invoice-file';
-import { summarizeInvoiceFile } from './invoice/summarize-invoice-file';
+import { readInvoiceSummary } from './invoice/read-invoice-summary';
 import { MAX_FILE_SIZE } from './limits';
 import { verifyPdf } from './pdf/verify-pdf';
 import { checkSignerCount, countSigners } from './signer-limit';
@@ -34,6 +33,13 @@ interface ContentFindings extends Pick<Inspection, 'documentTimestamps' | 'invoi
 
 const NO_FINDINGS: ContentFindings = { signatures: [], documentTimestamps: [], invoice: null };
 
+/** Callers use this before they read a file into memory. */
+export function checkFileSize(size: number): void {
+  if (size > MAX_FILE_SIZE) {
+    throw new InspectionError('file_too_large', `File size ${size} exceeds ${MAX_FILE_SIZE} bytes`);
+  }
+}
+
 function getBareEnvelopeType({ bytes, fileName }: InputFile): EnvelopeType {
   const mime = detectMagicType(bytes, fileName);
   if (mime === PDF_MIME) return 'pades';
@@ -51,8 +57,7 @@ async function inspectContent(
   if (mime !== XML_MIME) return NO_FINDINGS;
   const text = decodeXml(content);
   const signatures = await verifyXadesSignatures(text, context);
-  const invoiceFile = readInvoiceFile(text);
-  return { ...NO_FINDINGS, signatures, invoice: invoiceFile && summarizeInvoiceFile(invoiceFile) };
+  return { ...NO_FINDINGS, signatures, invoice: readInvoiceSummary(text) };
 }
 
 /** An envelope's verdict is about bytes, so it stands when the document in it cannot be read. */
@@ -68,10 +73,7 @@ export async function inspectDocument(
   file: InputFile,
   context: VerificationContext,
 ): Promise<InspectedDocument> {
-  if (file.bytes.length > MAX_FILE_SIZE) {
-    const message = `File has ${file.bytes.length} bytes, more than ${MAX_FILE_SIZE}`;
-    throw new InspectionError('file_too_large', message);
-  }
+  checkFileSize(file.bytes.length);
   const envelopes = await openEnvelopes(file.bytes, context);
   const { content, envelopeCount, hashCache } = envelopes;
   const envelopeType = envelopeCount > 0 ? 'cades' : getBareEnvelopeType(file);
