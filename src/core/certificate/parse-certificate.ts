@@ -2,6 +2,7 @@ import { toHex } from '@exodus/bytes/hex.js';
 
 import {
   type BerElement,
+  createBerError,
   getContextTag,
   getEncoding,
   readChildren,
@@ -13,6 +14,9 @@ import { readOctetString, readSerialNumber, readTime } from '../asn1/values';
 import { type DistinguishedName, getNameKey, readName, readNameKey } from './distinguished-name';
 import { decodeExtension, type Extension, ExtensionId, readTaggedExtensions } from './extensions';
 import { readSignedObject, type SignedObject } from './signed-object';
+
+/** Real certificates stay under 10 KB. The result holds one copy for each signer. */
+const MAX_CERTIFICATE_SIZE = 256 * 1024;
 
 /** An X.509 certificate (RFC 5280 §4.1). Its byte arrays are views of the parsed input. */
 export interface Certificate extends SignedObject {
@@ -36,6 +40,9 @@ export interface Certificate extends SignedObject {
 /** Throws `malformed_input` when `der` does not start with a certificate. */
 export function parseCertificate(der: Uint8Array): Certificate {
   const element = readElement(der);
+  if (element.end > MAX_CERTIFICATE_SIZE) {
+    throw createBerError(`Certificate size ${element.end} exceeds ${MAX_CERTIFICATE_SIZE}`);
+  }
   const { signedObject, tbsFields } = readSignedObject(element);
   const [serialNumber, , issuerField, validity, subjectField, publicKey, ...optionalFields] =
     skipVersion(tbsFields);

@@ -59,7 +59,15 @@ export const trustCheckSchema = z.discriminatedUnion('status', [
   }),
   z.object({
     status: z.literal('issuer_not_listed'),
-    cause: z.enum(['unknown', 'foreign_country', 'identity_card', 'tax_agency', 'search_limit']),
+    cause: z.enum([
+      'unknown',
+      'foreign_country',
+      'identity_card',
+      'tax_agency',
+      'search_limit',
+      /** The path names a listed authority, but a signature or a constraint on it fails. */
+      'unverified_link',
+    ]),
   }),
   z.object({ status: z.literal('not_checked') }),
 ]);
@@ -131,6 +139,8 @@ export const signerSchema = z.object({
     trust: trustCheckSchema,
     isKeyUsageAllowed: z.boolean(),
     validity: z.enum(['valid', 'certificate_expired', 'certificate_not_yet_valid', 'not_checked']),
+    /** The index in `chain` of the certificate that fails `validity`, otherwise 0. */
+    validityChainIndex: z.int(),
     revocation: revocationCheckSchema,
   }),
 });

@@ -1,0 +1,22 @@
+import type { CryptoProvider } from '../crypto/provider';
+import { MAX_PATH_SIGNATURE_CHECK_COUNT } from '../limits';
+import type { Certificate } from './parse-certificate';
+import { type SignedObject, verifySignedObject } from './signed-object';
+
+/** Verifies signatures up to a limit, so that a file full of candidates cannot prolong a search. */
+export class LinkVerifier {
+  private checkCount = 0;
+
+  constructor(private readonly crypto: CryptoProvider) {}
+
+  /** True once a check has been refused. */
+  get isLimitExceeded(): boolean {
+    return this.checkCount > MAX_PATH_SIGNATURE_CHECK_COUNT;
+  }
+
+  isSignedBy(object: SignedObject, signer: Certificate): boolean {
+    this.checkCount++;
+    if (this.isLimitExceeded) return false;
+    return verifySignedObject(object, signer.publicKey, this.crypto) === 'verified';
+  }
+}
