@@ -1,0 +1,58 @@
+import { randomUUID } from 'expo-crypto';
+import { Directory, File } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
+
+import type { Exporter, ExportOutcome, ExportRequest } from '@/services/exporter';
+import type { FileStore } from '@/services/file-store';
+
+import { ensureDirectory, exportsDirectory, getChildFile, removeIfExists } from './paths';
+import { classifyWriteError } from './storage-full';
+
+/** Resolves with null when the user cancels. */
+async function pickDirectory(): Promise<Directory | null> {
+  try {
+    return await Directory.pickDirectoryAsync();
+  } catch (error) {
+    if ((error as { code?: string }).code === 'ERR_PICKER_CANCELLED') return null;
+    throw error;
+  }
+}
+
+export function createExporter(files: FileStore): Exporter {
+  async function shareFile(request: ExportRequest): Promise<ExportOutcome> {
+    const source = new File(await files.getUri(request.path));
+    const directory = new Directory(exportsDirectory, randomUUID());
+    const copy = getChildFile(directory, request.fileName);
+    try {
+      ensureDirectory(directory);
+      await source.copy(copy);
+    } catch (error) {
+      throw classifyWriteError(error);
+    }
+    await shareAsync(copy.uri, { mimeType: request.mimeType, UTI: request.uti });
+    return 'presented';
+  }
+
+  async function saveToDirectory(request: ExportRequest): Promise<ExportOutcome> {
+    const directory = await pickDirectory();
+    if (!directory) return 'cancelled';
+    const bytes = await files.readBytes(request.path);
+    // Unlike a copy into the directory, createFile numbers a name that is already taken.
+    const file = directory.createFile(request.fileName, request.mimeType);
+    try {
+      await file.write(bytes);
+    } catch (error) {
+      removeIfExists(file);
+      throw classifyWriteError(error);
+    }
+    return 'saved';
+  }
+
+  return {
+    // The iOS share sheet offers "Save to Files". Android's cannot save.
+    saveFile: Platform.OS === 'ios' ? shareFile : saveToDirectory,
+    shareFile,
+    removeSharedCopies: async () => removeIfExists(exportsDirectory),
+  };
+}

@@ -1,0 +1,110 @@
+import { Directory, File } from 'expo-file-system';
+
+import { InspectionError } from '@/core/errors';
+import { MAX_FILE_SIZE } from '@/core/limits';
+import { StorageFullError, type FileStore, type IncomingFile } from '@/services/file-store';
+
+import { recoverFile, writeAtomically } from './atomic-write';
+import type { IncomingCopies } from './incoming-copies';
+import { removeIfExists, sandboxDirectory, stagingDirectory } from './paths';
+
+const STAGED_FILE_NAME = 'staged';
+
+function assertSizeAllowed(size: number): void {
+  if (size > MAX_FILE_SIZE) {
+    throw new InspectionError('file_too_large', `File size ${size} exceeds ${MAX_FILE_SIZE} bytes`);
+  }
+}
+
+/** The copy is named as its provider displays it, which no other call reveals on Android. */
+async function copyWithDisplayName(source: File, directory: Directory): Promise<File | null> {
+  try {
+    await source.copy(directory);
+  } catch {
+    // A display name such as "Atto 12/2026.p7m" is not a valid file name.
+    return null;
+  }
+  return directory.list().find((entry) => entry instanceof File) ?? null;
+}
+
+async function copyWithFixedName(source: File, directory: Directory): Promise<File> {
+  const copy = new File(directory, STAGED_FILE_NAME);
+  await source.copy(copy, { overwrite: true });
+  return copy;
+}
+
+async function copyIncomingFile({ uri, name }: IncomingFile, destination: File): Promise<string> {
+  const source = new File(uri);
+  if (!source.exists) throw new Error('The incoming file does not exist or is not readable');
+  assertSizeAllowed(source.size);
+
+  let displayName = name;
+  await writeAtomically(destination, async (directory) => {
+    const namedCopy = name === null ? await copyWithDisplayName(source, directory) : null;
+    displayName ??= namedCopy?.name ?? null;
+    const copy = namedCopy ?? (await copyWithFixedName(source, directory));
+    // A document provider that streams reports a size of 0.
+    assertSizeAllowed(copy.size);
+    return copy;
+  });
+  return displayName ?? source.name;
+}
+
+function writeFile(destination: File, contents: Uint8Array | string): Promise<void> {
+  return writeAtomically(destination, async (directory) => {
+    const file = new File(directory, STAGED_FILE_NAME);
+    await file.write(contents);
+    // Android writes bytes with one FileChannel.write, which stops silently when the disk fills.
+    if (typeof contents !== 'string' && file.size !== contents.length) {
+      throw new StorageFullError(`No space left after ${file.size} of ${contents.length} bytes`);
+    }
+    return file;
+  });
+}
+
+function listDirectories(path: string): string[] {
+  const directory = new Directory(sandboxDirectory, path);
+  if (!directory.exists) return [];
+  return directory.list().flatMap((entry) => (entry instanceof Directory ? [entry.name] : []));
+}
+
+export function createFileStore(incomingCopies: IncomingCopies): FileStore {
+  // Anything staged belongs to a write that a kill interrupted.
+  removeIfExists(stagingDirectory);
+
+  const lastOperations = new Map<string, Promise<unknown>>();
+
+  /** Native reads and writes run on other threads, so those on one `path` are serialized. */
+  async function accessFile<T>(path: string, operate: (file: File) => T | Promise<T>): Promise<T> {
+    const start = (): T | Promise<T> => {
+      const file = new File(sandboxDirectory, path);
+      recoverFile(file);
+      return operate(file);
+    };
+    const operation = (lastOperations.get(path) ?? Promise.resolve()).then(start, start);
+    lastOperations.set(path, operation);
+    try {
+      return await operation;
+    } finally {
+      if (lastOperations.get(path) === operation) lastOperations.delete(path);
+    }
+  }
+
+  async function remove(path: string): Promise<void> {
+    const directory = new Directory(sandboxDirectory, path);
+    if (directory.exists) directory.delete();
+    else await accessFile(path, removeIfExists);
+  }
+
+  return {
+    copyIncomingFile: (source, path) => accessFile(path, (file) => copyIncomingFile(source, file)),
+    releaseIncomingFile: async (file) => incomingCopies.release(file),
+    removeIncomingCopies: async () => incomingCopies.removeUnused(),
+    readBytes: (path) => accessFile(path, (file) => file.bytes()),
+    readText: (path) => accessFile(path, (file) => (file.exists ? file.text() : null)),
+    writeFile: (path, contents) => accessFile(path, (file) => writeFile(file, contents)),
+    listDirectories: async (path) => listDirectories(path),
+    remove,
+    getUri: (path) => accessFile(path, (file) => file.uri),
+  };
+}
