@@ -1,0 +1,31 @@
+import * as samples from '../../../dev/fixtures/invoice/sample-invoices';
+import { readInvoiceFile } from './read-invoice-file';
+import { readInvoiceSummary } from './read-invoice-summary';
+import { summarizeInvoiceFile } from './summarize-invoice-file';
+
+it('summarizes an invoice', () => {
+  expect(readInvoiceSummary(samples.buildOrdinaryInvoice())).toEqual({
+    invoiceCount: 1,
+    supplierName: 'Alfa Impianti S.r.l.',
+    docType: 'TD01',
+    number: '142/2027',
+    total: '4392.00',
+    currency: 'EUR',
+  });
+});
+
+it('gives no total for a file of several invoices', () => {
+  expect(readInvoiceSummary(samples.buildInvoiceBatch())).toMatchObject({
+    invoiceCount: 3,
+    total: null,
+  });
+});
+
+it('returns null for other XML', () => {
+  expect(readInvoiceSummary('<RicevutaConsegna/>')).toBeNull();
+});
+
+it.each(Object.entries(samples))('agrees with the full reader on %s', (_, buildSample) => {
+  const text = buildSample();
+  expect(readInvoiceSummary(text)).toEqual(summarizeInvoiceFile(readInvoiceFile(text)));
+});
