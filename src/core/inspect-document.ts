@@ -10,7 +10,6 @@ import type { EnvelopeType, Inspection } from './inspection-schema';
 import { readInvoiceSummary } from './invoice/read-invoice-summary';
 import { MAX_FILE_SIZE } from './limits';
 import { verifyPdf } from './pdf/verify-pdf';
-import { checkSignerCount, countSigners } from './signer-limit';
 import { evaluateSignatures } from './verdict/evaluate-signatures';
 import type { SignatureEvidence } from './verdict/evidence';
 import { decodeXml } from './xml/decode-xml';
@@ -87,7 +86,6 @@ export async function inspectDocument(
     },
   );
   const signatures = [...envelopes.signatures, ...findings.signatures];
-  checkSignerCount(countSigners(signatures));
 
   const inspection: Inspection = {
     envelopeType,

@@ -83,11 +83,6 @@ export async function verifyTimestampToken(
   };
   const isIntact = integrity === 'intact' && (await matchesImprint(info, messageParts, context));
   if (!isIntact || !signerCertificate) return { ...claims, status: 'broken' };
-  const isListed = await isListedTimestampAuthority(
-    signerCertificate,
-    certificates,
-    info.time,
-    context,
-  );
+  const isListed = isListedTimestampAuthority(signerCertificate, certificates, info.time, context);
   return { ...claims, status: isListed ? 'verified' : 'unlisted' };
 }
