@@ -1,6 +1,7 @@
 import { signCms } from '../fixtures/cms/sign-cms';
 import { createTechnicalReport } from '../fixtures/documents/technical-report';
 import * as invoices from '../fixtures/invoice/sample-invoices';
+import { signXml } from '../fixtures/xml/sign-xml';
 import type { TestCertificate } from '../pki/issue-certificate';
 import { companySeal, taxAgencySeal } from '../pki/signers';
 import type { SampleDefinitions } from './sample';
@@ -13,11 +14,28 @@ function sealInEnvelope(xml: string, certificate: TestCertificate = companySeal)
   return signCms(encodeXml(xml), { certificate });
 }
 
+function sealWithXades(xml: string): string {
+  return signXml(xml, { certificate: companySeal });
+}
+
 export const INVOICE_SAMPLES = {
   invoice: {
     fileName: 'IT01234567890_00142.xml.p7m',
     description: 'Ordinary invoice in an envelope',
     build: () => sealInEnvelope(invoices.buildOrdinaryInvoice()),
+  },
+  'invoice-xades': {
+    fileName: 'IT01234567890_X0142.xml',
+    description: 'Ordinary invoice with a XAdES signature',
+    build: () => encodeXml(sealWithXades(invoices.buildOrdinaryInvoice())),
+  },
+  'invoice-xades-tampered': {
+    fileName: 'IT01234567890_X0143.xml',
+    description: 'XAdES invoice whose IBAN was changed after signing',
+    build: () => {
+      const xml = sealWithXades(invoices.buildOrdinaryInvoice());
+      return encodeXml(xml.replace(/(?<=<IBAN>)\w+/, 'IT00X0000000000000000000000'));
+    },
   },
   'invoice-plain': {
     fileName: 'IT01234567890_00142.xml',

@@ -49,10 +49,10 @@ export const REASON_SAMPLES = {
       signCms(await createLeaseContract(), { certificate: signers.identityCardSigner }),
   },
   'withdrawn-service': {
-    fileName: 'Perizia marzo 2026.pdf.p7m',
+    fileName: 'Contratto marzo 2026.pdf.p7m',
     description: 'The authority was granted at signing and withdrawn since',
     build: async () =>
-      signCms(await createTechnicalReport(), {
+      signCms(await createLeaseContract(), {
         certificate: signers.withdrawnSigner,
         signingTime: '2026-03-18T14:12:00Z',
       }),

@@ -82,10 +82,10 @@ export const SIGNER_SAMPLES = {
       signCms(await createTechnicalReport(), { certificate: signers.longNameSigner }),
   },
   'expired-since-signing': {
-    fileName: 'Perizia ottobre 2026.pdf.p7m',
+    fileName: 'Contratto ottobre 2026.pdf.p7m',
     description: 'Valid when signed, but expired since and without a timestamp',
     build: async () =>
-      signCms(await createTechnicalReport(), {
+      signCms(await createLeaseContract(), {
         certificate: signers.expiredSigner,
         signingTime: '2026-10-12T08:05:00Z',
       }),
