@@ -1,0 +1,100 @@
+import { readOrNull } from '../../asn1/read-or-null';
+import type { TaskContext } from '../../context';
+import { catchUnreadable } from '../budget';
+import type { PdfSignature } from '../signatures/pdf-signature';
+import { isPermitted, readPermissions } from '../signatures/permissions';
+import { getFieldName } from '../structure/form';
+import type { Revision } from '../structure/revision';
+import { skipWhitespace } from '../syntax/bytes';
+import type { Change } from './change';
+import { compareRevisions } from './compare-revisions';
+
+/** A signature or document timestamp whose byte range covers a whole revision. */
+export interface SignedRevision {
+  /** `signature.revision` is the revision that it covers. */
+  signature: PdfSignature;
+  /** A signer's mathematics hold, or a timestamp is verified. */
+  isAuthentic: boolean;
+}
+
+export interface LaterChanges {
+  status: 'permitted' | 'forbidden' | 'unreadable';
+  permittedTypes: ('form_values' | 'annotations')[];
+}
+
+const NO_CHANGES: LaterChanges = { status: 'permitted', permittedTypes: [] };
+
+/**
+ * Returns, for each signer in `signedRevisions` (oldest first), what happened to the document
+ * afterwards. Each revision is compared with the next, and the last one with the whole file.
+ */
+export async function assessLaterChanges(
+  signedRevisions: SignedRevision[],
+  lastRevision: Revision | null,
+  context: TaskContext,
+): Promise<Map<PdfSignature, LaterChanges>> {
+  const assessments = new Map<PdfSignature, LaterChanges>();
+  const firstSignerIndex = signedRevisions.findIndex(isSigner);
+  let assessment = NO_CHANGES;
+  for (const [index, { signature }] of [...signedRevisions.entries()].reverse()) {
+    if (firstSignerIndex < 0 || index < firstSignerIndex) break;
+    const earlier = signedRevisions.slice(0, index + 1);
+    const later = signedRevisions.slice(index + 1);
+    if (assessment.status !== 'forbidden') {
+      const next = later[0]?.signature.revision ?? lastRevision;
+      const changes = await listChanges(signature.revision, next, later, context);
+      const added = (changes && readOrNull(() => assessChanges(changes, earlier, later))) ?? null;
+      assessment = mergeAssessments(assessment, added);
+    }
+    assessments.set(signature, assessment);
+  }
+  return assessments;
+}
+
+function isSigner({ signature }: SignedRevision): boolean {
+  return !signature.isDocumentTimestamp;
+}
+
+/** Returns null when the revisions cannot be compared. */
+async function listChanges(
+  revision: Revision,
+  next: Revision | null,
+  later: SignedRevision[],
+  context: TaskContext,
+): Promise<Change[] | null> {
+  if (
+    skipWhitespace(revision.file.bytes, revision.length) >= (next ?? revision.file.bytes).length
+  ) {
+    return [];
+  }
+  const signedFieldNames = later.flatMap(({ signature, isAuthentic }) => {
+    const { revision, field } = signature;
+    const isCounted = isAuthentic || !signature.isDocumentTimestamp;
+    return (isCounted && field ? readOrNull(() => getFieldName(revision, field)) : null) ?? [];
+  });
+  return (
+    next && catchUnreadable(compareRevisions(revision, next, new Set(signedFieldNames), context))
+  );
+}
+
+function assessChanges(
+  changes: Change[],
+  earlier: SignedRevision[],
+  later: SignedRevision[],
+): LaterChanges {
+  if (changes.length === 0) return NO_CHANGES;
+  const isCovered = later.some((revision) => isSigner(revision) && revision.isAuthentic);
+  const areAllPermitted = earlier
+    .map(({ signature }) => readPermissions(signature))
+    .every((permissions) => changes.every((change) => isPermitted(change, permissions)));
+  if (!isCovered || !areAllPermitted) return { status: 'forbidden', permittedTypes: [] };
+  const permittedTypes = changes.flatMap(({ type }) => (type === 'content' ? [] : type));
+  return { status: 'permitted', permittedTypes };
+}
+
+function mergeAssessments(later: LaterChanges, added: LaterChanges | null): LaterChanges {
+  if (!added) return { status: 'unreadable', permittedTypes: [] };
+  if (added.status === 'forbidden') return added;
+  const permittedTypes = [...new Set([...added.permittedTypes, ...later.permittedTypes])];
+  return { status: later.status, permittedTypes };
+}

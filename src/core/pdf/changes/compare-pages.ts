@@ -1,0 +1,42 @@
+import type { PageTreeNode } from '../structure/page-tree';
+import type { Revision } from '../structure/revision';
+import type { PdfDictionary, PdfValue } from '../syntax/objects';
+import { type Change, createContentChange } from './change';
+import type { ValueComparator } from './value-comparator';
+
+/** Signing tools copy these from the page tree into the page that they change. */
+const INHERITABLE_KEYS = ['Resources', 'MediaBox', 'CropBox', 'Rotate'];
+const METADATA_KEYS = ['Metadata', 'PieceInfo', 'LastModified', 'ITXT'];
+const TAGGING_KEYS = ['StructParents', 'Tabs'];
+const IGNORED_PAGE_KEYS = new Set([
+  'Annots',
+  ...INHERITABLE_KEYS,
+  ...METADATA_KEYS,
+  ...TAGGING_KEYS,
+]);
+const IGNORED_BRANCH_KEYS = new Set(['Kids']);
+
+/** Compares two nodes at the same position of the page tree, without their annotations. */
+export function comparePageTreeNodes(
+  comparator: ValueComparator,
+  earlier: PageTreeNode,
+  later: PageTreeNode,
+): Change[] {
+  if (earlier.depth !== later.depth || earlier.isPage !== later.isPage) {
+    return [createContentChange('page tree')];
+  }
+  const ignoredKeys = earlier.isPage ? IGNORED_PAGE_KEYS : IGNORED_BRANCH_KEYS;
+  const changedKeys = comparator.listChangedKeys(earlier.dictionary, later.dictionary, ignoredKeys);
+  for (const key of earlier.isPage ? INHERITABLE_KEYS : []) {
+    const earlierValue = getPageAttribute(comparator.earlier, earlier.dictionary, key);
+    const laterValue = getPageAttribute(comparator.later, later.dictionary, key);
+    if (!comparator.isEqual(key, earlierValue, laterValue)) changedKeys.push(key);
+  }
+  return changedKeys.map((key) => createContentChange(`page /${key}`));
+}
+
+function getPageAttribute(revision: Revision, page: PdfDictionary, key: string): PdfValue {
+  const value = revision.getInheritedValue(page, key);
+  if (key === 'CropBox') return value ?? revision.getInheritedValue(page, 'MediaBox');
+  return key === 'Rotate' ? (value ?? 0) : value;
+}

@@ -1,0 +1,157 @@
+import { areBytesEqual } from '../../bytes';
+import type { Revision } from '../structure/revision';
+import {
+  type PdfDictionary,
+  PdfReference,
+  PdfStream,
+  PdfString,
+  type PdfValue,
+  toArray,
+} from '../syntax/objects';
+import { decodeString } from '../syntax/strings';
+
+/** Everything under these keys is painted. */
+const PAINTED_KEYS = new Set(['Resources', 'Contents', 'Group', 'AP', 'MK', 'OC', 'OCProperties']);
+
+interface Pair {
+  earlier: PdfValue;
+  later: PdfValue;
+  isPainted: boolean;
+}
+
+/** Compares values of two revisions deeply, each resolved through its own revision. */
+export class ValueComparator {
+  /**
+   * The pages, fields and annotations that have rules of their own, with their later versions. A
+   * link to one is not followed, unless it is painted: one object can have a second role there.
+   */
+  readonly counterparts = new Map<PdfValue, PdfValue>();
+  private readonly equalLinkedValues = new Map<PdfValue, PdfValue>();
+  private readonly equalPaintedValues = new Map<PdfValue, PdfValue>();
+  /** An optional content group is selected by its object number, not by its value. */
+  private readonly layerNumbers: Set<number | null>;
+
+  constructor(
+    readonly earlier: Revision,
+    readonly later: Revision,
+  ) {
+    this.layerNumbers = new Set([earlier, later].flatMap(listLayerNumbers));
+  }
+
+  listChangedKeys(
+    earlier: PdfDictionary | null,
+    later: PdfDictionary | null,
+    ignoredKeys: ReadonlySet<string>,
+  ): string[] {
+    return listKeys(earlier, later).filter(
+      (key) => !ignoredKeys.has(key) && !this.isEqual(key, earlier?.get(key), later?.get(key)),
+    );
+  }
+
+  /** Compares two values of the dictionary key `key`. An absent value equals null. */
+  isEqual(key: string, earlier: PdfValue = null, later: PdfValue = null): boolean {
+    // The graph can be cyclic and deeper than the call stack, hence a work list.
+    const pending: Pair[] = [{ earlier, later, isPainted: PAINTED_KEYS.has(key) }];
+    const assumptions: Pair[] = [];
+    for (let pair = pending.pop(); pair; pair = pending.pop()) {
+      if (this.comparePair(pair, pending, assumptions)) continue;
+      for (const { earlier, isPainted } of assumptions)
+        this.getEqualValues(isPainted).delete(earlier);
+      return false;
+    }
+    return true;
+  }
+
+  private getEqualValues(isPainted: boolean): Map<PdfValue, PdfValue> {
+    return isPainted ? this.equalPaintedValues : this.equalLinkedValues;
+  }
+
+  /** Compares the top level of `pair` and adds its children to `pending`. */
+  private comparePair(pair: Pair, pending: Pair[], assumptions: Pair[]): boolean {
+    const { isPainted } = pair;
+    const earlier = this.earlier.resolve(pair.earlier);
+    const later = this.later.resolve(pair.later);
+    if (earlier !== pair.earlier || later !== pair.later) {
+      if (!this.areReferencesCompatible(pair)) return false;
+    }
+    if (typeof earlier !== 'object' || earlier === null) return earlier === later;
+    if (earlier instanceof PdfString) {
+      return later instanceof PdfString && this.areStringsEqual(earlier, later);
+    }
+
+    const equalValues = this.getEqualValues(isPainted);
+    if (equalValues.get(earlier) === later) return true;
+    if (!isPainted && this.counterparts.get(earlier) === later) return true;
+    equalValues.set(earlier, later);
+    assumptions.push({ earlier, later, isPainted });
+
+    const addPair = (earlier: PdfValue = null, later: PdfValue = null, key = ''): void => {
+      if (earlier === later && typeof earlier !== 'object') return;
+      pending.push({ earlier, later, isPainted: isPainted || PAINTED_KEYS.has(key) });
+    };
+    const { budget } = this.later.file;
+    if (Array.isArray(earlier)) {
+      if (!Array.isArray(later) || earlier.length !== later.length) return false;
+      budget.countSteps(1 + earlier.length);
+      earlier.forEach((element, index) => addPair(element, later[index]));
+    } else if (earlier instanceof Map) {
+      if (!(later instanceof Map)) return false;
+      budget.countSteps(1 + earlier.size + later.size);
+      for (const key of listKeys(earlier, later)) addPair(earlier.get(key), later.get(key), key);
+    } else if (earlier instanceof PdfStream) {
+      if (!(later instanceof PdfStream) || !this.isDataEqual(earlier, later)) return false;
+      budget.countSteps(1 + earlier.dictionary.size + later.dictionary.size);
+      for (const key of listKeys(earlier.dictionary, later.dictionary)) {
+        if (key !== 'Length') addPair(earlier.dictionary.get(key), later.dictionary.get(key), key);
+      }
+    }
+    return true;
+  }
+
+  private areReferencesCompatible({ earlier, later }: Pair): boolean {
+    const earlierNumber = earlier instanceof PdfReference ? earlier.number : null;
+    const laterNumber = later instanceof PdfReference ? later.number : null;
+    const isLayer = this.layerNumbers.has(earlierNumber) || this.layerNumbers.has(laterNumber);
+    if (isLayer && earlierNumber !== laterNumber) return false;
+    return hasWrongGeneration(this.earlier, earlier) === hasWrongGeneration(this.later, later);
+  }
+
+  private areStringsEqual(earlier: PdfString, later: PdfString): boolean {
+    if (earlier === later) return true;
+    this.later.file.budget.countScannedBytes(earlier.end - earlier.start + later.end - later.start);
+    const hasSameKey = earlier.owner?.number === later.owner?.number;
+    return (
+      (hasSameKey && areBytesEqual(decodeString(earlier), decodeString(later))) ||
+      areBytesEqual(this.earlier.decryptString(earlier), this.later.decryptString(later))
+    );
+  }
+
+  private isDataEqual(earlier: PdfStream, later: PdfStream): boolean {
+    const earlierSize = this.earlier.getStoredData(earlier).length;
+    if (earlierSize !== this.later.getStoredData(later).length) return false;
+    if (earlier === later) return true;
+    this.later.file.budget.countScannedBytes(earlierSize);
+    return areBytesEqual(this.earlier.decryptStream(earlier), this.later.decryptStream(later));
+  }
+}
+
+function listKeys(earlier: PdfDictionary | null, later: PdfDictionary | null): string[] {
+  const keys = [...(earlier?.keys() ?? [])];
+  if (later === earlier) return keys;
+  for (const key of later?.keys() ?? []) if (!earlier?.has(key)) keys.push(key);
+  return keys;
+}
+
+function listLayerNumbers(revision: Revision): number[] {
+  const properties = revision.getDictionary(revision.getCatalog(), 'OCProperties');
+  return toArray(revision.getValue(properties, 'OCGs')).flatMap((layer) =>
+    layer instanceof PdfReference ? layer.number : [],
+  );
+}
+
+/** Some viewers follow such a reference, and others read it as null. */
+function hasWrongGeneration(revision: Revision, value: PdfValue): boolean {
+  if (!(value instanceof PdfReference)) return false;
+  const object = revision.getObject(value.number);
+  return object !== null && object.reference.generation !== value.generation;
+}
