@@ -114,7 +114,11 @@ function encodePolicy({ oid, userNotice, userNoticeType }: Policy): Uint8Array {
 }
 
 export function createExtension({ oid, isCritical = false, value }: RawExtension): Extension {
-  return new Extension({ extnID: oid, critical: isCritical, extnValue: value.slice().buffer });
+  return new Extension({
+    extnID: oid,
+    critical: isCritical,
+    extnValue: new Uint8Array(value).buffer,
+  });
 }
 
 export function createExtensions(options: ExtensionOptions): Extension[] {

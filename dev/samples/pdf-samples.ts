@@ -37,7 +37,7 @@ async function signLeaseAsLandlord(): Promise<Uint8Array> {
 }
 
 async function addUnsignedClause(document: PDFDocument): Promise<void> {
-  document.getPage(0).drawText('Onorariul se majoreaza cu 40% de la 1 martie 2027.', {
+  document.getPage(0).drawText('Onorariul se va majora cu 40% de la 1 martie 2027.', {
     x: 68,
     y: 110,
     size: 12,
