@@ -48,7 +48,11 @@ export function isIndirectCrl(crlExtensions: readonly Extension[]): boolean {
 /** Returns the encoded names in the `distributionPoint [0]` field of `point`. */
 function readPointNames(point: BerElement): Uint8Array[] {
   const field = readChildren(point).find(({ tag }) => tag === getContextTag(0));
-  return field ? readChildren(field).flatMap(readChildren).map(getEncoding) : [];
+  return field
+    ? readChildren(field)
+        .flatMap((list) => readChildren(list))
+        .map(getEncoding)
+    : [];
 }
 
 function isPartitionOf(certificate: Certificate, crlExtensions: readonly Extension[]): boolean {

@@ -47,7 +47,9 @@ export function parseOcspResponse(encoding: Uint8Array): BasicResponse {
   );
   const hasVersion = tbsFields[0]?.tag === getContextTag(0);
   const [, producedAt, responses] = tbsFields.slice(hasVersion ? 1 : 0);
-  const certificates = trailingField ? readChildren(trailingField).flatMap(readChildren) : [];
+  const certificates = trailingField
+    ? readChildren(trailingField).flatMap((list) => readChildren(list))
+    : [];
   return {
     ...signedObject,
     producedAt: readTime(producedAt),

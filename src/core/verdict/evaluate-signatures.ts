@@ -1,7 +1,6 @@
 import type { VerificationContext } from '../context';
-import { InspectionError } from '../errors';
-import { MAX_SIGNER_COUNT } from '../limits';
 import { readRevocationSources } from '../revocation/read-revocation-sources';
+import { checkSignerCount } from '../signer-limit';
 import { evaluateSigner } from './evaluate-signer';
 import type { SignatureEvidence } from './evidence';
 import { findDecidingSigner } from './rank-verdicts';
@@ -23,10 +22,7 @@ export async function evaluateSignatures(
   context: VerificationContext,
 ): Promise<Evaluation> {
   const signatures = flattenSignatures(evidence, null);
-  if (signatures.length > MAX_SIGNER_COUNT) {
-    const message = `Signer count ${signatures.length} exceeds ${MAX_SIGNER_COUNT}`;
-    throw new InspectionError('malformed_input', message, 'signer_count');
-  }
+  checkSignerCount(signatures.length);
   // Revocation data is signed by its issuer, so it counts wherever in the file it is.
   const revocationSources = await readRevocationSources(
     signatures.map((signature) => signature.evidence.revocationData),
@@ -62,10 +58,11 @@ function findVerdictExpiry(signers: readonly Signer[], currentTime: Date): strin
   const now = currentTime.toISOString();
   const dates = signers
     .filter(({ declaredTime, provenTime }) => !declaredTime && !provenTime)
-    .flatMap(({ chain, checks: { revocation } }) => {
-      const datedCertificates = chain.length > 1 ? chain.slice(0, -1) : chain;
+    .flatMap(({ chain, checks: { revocation, validity } }) => {
+      const belowAnchor = chain.length > 1 ? chain.slice(0, -1) : chain;
+      const validityDates = belowAnchor.flatMap(({ notBefore, notAfter }) => [notBefore, notAfter]);
       return [
-        ...datedCertificates.flatMap(({ notBefore, notAfter }) => [notBefore, notAfter]),
+        ...(validity === 'certificate_expired' ? [] : validityDates),
         ...(revocation.status === 'revoked_after_signing' ? [revocation.revokedAt] : []),
       ];
     });
