@@ -19,10 +19,7 @@ const VALUE_PARSERS: Partial<Record<FieldType, (text: string) => string | null>>
   code: (text) => text.toUpperCase(),
 };
 
-/**
- * Reads the fields of one element and records what is wrong with them. It looks only at direct
- * children with known names, so it never enters a signature, whose content is unsigned.
- */
+/** Reads the fields of one element and records what is wrong with them. */
 export class BlockReader {
   constructor(
     private readonly element: XmlElement,

@@ -22,3 +22,7 @@ export function readGroups(
     return createGroup(name, fields);
   });
 }
+
+export function getFieldValue(fields: DetailField[], name: FieldName): string | null {
+  return fields.find((field) => field.name === name)?.value ?? null;
+}

@@ -87,6 +87,17 @@ describe('unsigned content of a signature element', () => {
       'a line inside a line',
       insertBefore('<Descrizione>', sign(`<DettaglioLinee></DettaglioLinee>${forgedBody}`)),
     ],
+    [
+      'an element that the parser refuses',
+      insertBefore('22.00</ImportoTotaleDocumento>', sign('\n<constructor/>')),
+    ],
+    [
+      'an attribute that looks like the end of a tag',
+      insertBefore(
+        '<FatturaElettronicaBody>',
+        sign(`<ds:Signature a="/>"></ds:Signature>${forgedBody}`),
+      ),
+    ],
   ])('is ignored when it holds %s', (_, variant) => {
     expect(readInvoiceFile(variant)).toEqual(readInvoiceFile(text));
     expect(readInvoiceSummary(variant)).toEqual(readInvoiceSummary(text));

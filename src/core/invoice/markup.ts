@@ -1,4 +1,10 @@
-const PREFIX = String.raw`(?:[^\s<>:/!?]+:)?`;
+const PREFIX = String.raw`(?:[^ \t\r\n<>:/!?]+:)?`;
+/** The rest of a tag after its name. A quoted value can hold `>`. */
+export const ATTRIBUTES = String.raw`[^"'<>]*(?:(?:"[^"<]*"|'[^'<]*')[^"'<>]*)*`;
+const SIGNATURE_TAG_PATTERN = new RegExp(
+  String.raw`<(/?)${PREFIX}Signature(?=[ \t\r\n/>])${ATTRIBUTES}>`,
+  'g',
+);
 const ROOT_PATTERN = new RegExp(`^<${PREFIX}FatturaElettronica(Semplificata)?(?:[\\s/>]|$)`);
 const MAX_ROOT_NAME_LENGTH = 256;
 
@@ -10,7 +16,7 @@ const SECTION_TERMINATORS = { '<!--': '-->', '<?': '?>', '<![CDATA[': ']]>' } as
 type SectionOpener = keyof typeof SECTION_TERMINATORS;
 
 export interface InvoiceMarkup {
-  /** Only tags and character data, with the line numbers of the source. */
+  /** Only tags and character data outside signature elements, with the line numbers of the source. */
   markup: string;
   isSimplified: boolean;
   hasDoctype: boolean;
@@ -29,7 +35,7 @@ export function extractInvoiceMarkup(text: string): InvoiceMarkup | null {
     const root = ROOT_PATTERN.exec(text.slice(token.index, token.index + MAX_ROOT_NAME_LENGTH));
     if (!root) return null;
     const prologLineBreaks = keepLineBreaks(text.slice(0, token.index));
-    const markup = prologLineBreaks + flattenSections(text.slice(token.index));
+    const markup = prologLineBreaks + removeSignatures(flattenSections(text.slice(token.index)));
     return { markup, isSimplified: root[1] !== undefined, hasDoctype };
   }
   return null;
@@ -59,13 +65,39 @@ function flattenSections(text: string): string {
   return result + text.slice(offset);
 }
 
+/**
+ * An enveloped signature leaves its own element unsigned: anyone can change its content or move it
+ * into a value. It is cut out before any lenient step can misread it.
+ */
+function removeSignatures(markup: string): string {
+  if (!markup.includes('Signature')) return markup;
+
+  let result = '';
+  let offset = 0;
+  let depth = 0;
+  for (const { 0: tag, 1: endMarker, index } of markup.matchAll(SIGNATURE_TAG_PATTERN)) {
+    if (depth === 0) {
+      if (endMarker) continue;
+      result += markup.slice(offset, index);
+      offset = index;
+    }
+    if (endMarker) depth--;
+    else if (!tag.endsWith('/>')) depth++;
+    if (depth === 0) {
+      result += wrapLineBreaks(markup.slice(offset, index + tag.length));
+      offset = index + tag.length;
+    }
+  }
+  return depth === 0 ? result + markup.slice(offset) : result;
+}
+
 function keepLineBreaks(text: string): string {
   return text.replace(/[^\n]+/g, '');
 }
 
 /** Line breaks inside a tag keep the line numbers without becoming part of a value. */
 function wrapLineBreaks(text: string): string {
-  return text.includes('\n') ? `<Comment${keepLineBreaks(text)}/>` : '';
+  return text.includes('\n') ? `<Removed${keepLineBreaks(text)}/>` : '';
 }
 
 function escapeText(text: string): string {

@@ -59,6 +59,8 @@ export interface InvoiceLine {
   /** `NumeroLinea`, or the position from 1 when the line has none. */
   lineNumber: number;
   description: string | null;
+  /** Tells an absent quantity, which counts as 1, from an unreadable one. */
+  hasQuantity: boolean;
   quantity: Decimal | null;
   unit: string | null;
   unitPrice: Decimal | null;
@@ -132,6 +134,8 @@ export interface Invoice extends InvoiceTotals {
   customer: Party;
   docType: string | null;
   isCreditNote: boolean;
+  /** The earlier invoices that this one is linked to or corrects. */
+  linkedInvoices: { number: string; date: string | null }[];
   number: string | null;
   date: string | null;
   currency: string | null;

@@ -56,7 +56,7 @@ export function getChildElements(element: XmlElement, localName: string): XmlEle
   return Array.isArray(children) ? children : [children];
 }
 
-/** The element's own text. That of its descendants, a signature among them, is never included. */
+/** The element's own text, without that of its descendants. */
 export function getElementText(element: XmlElement): string {
   const text = typeof element === 'string' ? element : element['#text'];
   return typeof text === 'string' ? decodeReferences(text) : '';

@@ -1,7 +1,7 @@
 import type { BlockReader } from './block-reader';
 import { createGroup } from './detail-groups';
 import type { Attachment, Invoice, Payment, VatSummaryEntry } from './model';
-import { readDocumentDetails } from './read-document-details';
+import { listLinkedInvoices, readDocumentDetails } from './read-document-details';
 import { readLines } from './read-lines';
 import { readTotals, type TotalOperands } from './read-totals';
 
@@ -57,6 +57,7 @@ export function readBody(
 
   return {
     ...heading,
+    linkedInvoices: listLinkedInvoices(heading.details),
     lines,
     mismatchedLineNumbers: lines
       .filter((line) => line.expectedTotal !== null)

@@ -1,6 +1,6 @@
 import type { BlockReader } from './block-reader';
-import { createGroup, readGroups } from './detail-groups';
-import type { DetailGroup } from './model';
+import { createGroup, getFieldValue, readGroups } from './detail-groups';
+import type { DetailGroup, Invoice } from './model';
 import { readRelatedParty } from './read-parties';
 
 const RELATED_DOCUMENT_GROUPS = [
@@ -52,6 +52,16 @@ export function readDocumentDetails(body: BlockReader): DetailGroup[] {
     ...readRelatedParty(general.getBlock('DatiTrasporto'), 'DatiAnagraficiVettore'),
     ...readGroups(body, 'DatiVeicoli', ['Data', 'TotalePercorso']),
   ];
+}
+
+export function listLinkedInvoices(details: DetailGroup[]): Invoice['linkedInvoices'] {
+  return details
+    .filter(({ name }) => name === 'DatiFattureCollegate' || name === 'DatiFatturaRettificata')
+    .flatMap(({ fields }) => {
+      const number = getFieldValue(fields, 'IdDocumento') ?? getFieldValue(fields, 'NumeroFR');
+      const date = getFieldValue(fields, 'Data') ?? getFieldValue(fields, 'DataFR');
+      return number === null ? [] : [{ number, date }];
+    });
 }
 
 /** How the file was sent, which is the same for all its invoices. */

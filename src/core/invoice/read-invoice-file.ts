@@ -1,4 +1,5 @@
 import { BlockReader } from './block-reader';
+import { getFieldValue } from './detail-groups';
 import { extractInvoiceMarkup, type InvoiceMarkup } from './markup';
 import type { InvoiceFile } from './model';
 import { parseMarkup } from './parse-markup';
@@ -25,7 +26,7 @@ export function readInvoiceMarkup(source: InvoiceMarkup): InvoiceFile {
   const supplier = readSupplier(header);
   const customer = readCustomer(header, isSimplified);
   const transmission = readTransmissionDetails(header.withLocation({ section: 'document' }));
-  const version = transmission[0]?.fields.find(({ name }) => name === 'FormatoTrasmissione');
+  const version = getFieldValue(transmission[0]?.fields ?? [], 'FormatoTrasmissione');
 
   const bodies = file.getBlocks('FatturaElettronicaBody');
   if (bodies.length === 0) {
@@ -38,5 +39,5 @@ export function readInvoiceMarkup(source: InvoiceMarkup): InvoiceFile {
     return { ...body, supplier, customer, details: [...body.details, ...transmission] };
   });
 
-  return { version: version?.value ?? null, isSimplified, supplier, customer, invoices, warnings };
+  return { version, isSimplified, supplier, customer, invoices, warnings };
 }

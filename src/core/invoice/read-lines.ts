@@ -38,6 +38,7 @@ function readOrdinaryLine(unnumberedBlock: BlockReader, index: number): InvoiceL
   const line: InvoiceLine = {
     lineNumber,
     description: block.requireField('Descrizione'),
+    hasQuantity: block.hasField('Quantita'),
     quantity: block.readField('Quantita'),
     unit: block.readField('UnitaMisura'),
     unitPrice: block.requireField('PrezzoUnitario'),
@@ -54,7 +55,7 @@ function readOrdinaryLine(unnumberedBlock: BlockReader, index: number): InvoiceL
   };
 
   const { unitPrice, adjustments, lineTotal } = line;
-  const quantity = block.hasField('Quantita') ? line.quantity : '1';
+  const quantity = line.hasQuantity ? line.quantity : '1';
   if (unitPrice !== null && quantity !== null && lineTotal !== null) {
     const expectedTotal = findLineTotalMismatch({ unitPrice, adjustments, quantity, lineTotal });
     if (expectedTotal) block.addWarning({ code: 'line_total_mismatch', lineTotal, expectedTotal });
@@ -70,6 +71,7 @@ function readSimplifiedLine(unnumberedBlock: BlockReader, index: number): Invoic
   return {
     lineNumber,
     description: block.requireField('Descrizione'),
+    hasQuantity: false,
     quantity: null,
     unit: null,
     unitPrice: null,

@@ -1,6 +1,7 @@
 import { MAX_STRUCTURE_DEPTH } from '../limits';
+import { ATTRIBUTES } from './markup';
 
-const TAG_PATTERN = /<(\/?)([A-Za-z_][\w.:-]*)(\s[^<>]*|\/)?>/g;
+const TAG_PATTERN = new RegExp(String.raw`<(/?)([A-Za-z_][\w.:-]*)(\s${ATTRIBUTES}|/)?>`, 'g');
 
 export interface RepairedMarkup {
   markup: string;
