@@ -69,6 +69,11 @@ export function compareInteractiveObjects(
       hasMoved || changedKeys.some((key) => !VALUE_KEYS.has(key)) ? [ANNOTATION_CHANGE] : [];
     const hasNewValue =
       changedKeys.some((key) => VALUE_KEYS.has(key)) ||
+      !comparator.isEqual(
+        'V',
+        earlier.getInheritedValue(earlierDictionary, 'V'),
+        later.getInheritedValue(laterDictionary, 'V'),
+      ) ||
       hasFormDefaultChanged(comparator, earlierDictionary);
     if (!hasNewValue) return changes;
     return [
@@ -100,7 +105,7 @@ function isSignedWidget(
 }
 
 function isInvisibleWidget(revision: Revision, widget: PdfDictionary): boolean {
-  if (readFlags(revision, widget, 'F') & HIDDEN_FLAG) return true;
+  if (toFlags(revision.getValue(widget, 'F')) & HIDDEN_FLAG) return true;
   // Other subtypes, and a border colour, are painted outside the rectangle.
   const isWidget = (revision.getValue(widget, 'Subtype') ?? 'Widget') === 'Widget';
   const hasBorder = revision.getElements(revision.getDictionary(widget, 'MK'), 'BC').length > 0;
@@ -108,8 +113,10 @@ function isInvisibleWidget(revision: Revision, widget: PdfDictionary): boolean {
   return isWidget && !hasBorder && (left === right || bottom === top);
 }
 
-function readFlags(revision: Revision, dictionary: PdfDictionary, key: string): number {
-  return toNumber(revision.getValue(dictionary, key)) ?? 0;
+function toFlags(value: PdfValue): number {
+  const flags = toNumber(value) ?? 0;
+  // Viewers read a number that is not a 32-bit integer as 0.
+  return flags === (flags | 0) ? flags : 0;
 }
 
 function isLockingChange(
@@ -121,7 +128,7 @@ function isLockingChange(
   const lockFlags = LOCK_FLAGS[key];
   if (typeof lockFlags !== 'number') return false;
   const readLockedFlags = (revision: Revision, dictionary: PdfDictionary): number =>
-    (toNumber(revision.getInheritedValue(dictionary, key)) ?? 0) | lockFlags;
+    toFlags(revision.getInheritedValue(dictionary, key)) | lockFlags;
   return readLockedFlags(earlier, earlierDictionary) === readLockedFlags(later, laterDictionary);
 }
 

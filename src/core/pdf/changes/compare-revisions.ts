@@ -1,9 +1,12 @@
 import type { TaskContext } from '../../context';
+import { createPdfError } from '../budget';
 import { getForm, listInteractiveObjects } from '../structure/form';
 import { listPageTreeNodes } from '../structure/page-tree';
-import { hasInconsistentUpdate, rebuildRevision } from '../structure/rebuild-revision';
+import { rebuildRevision } from '../structure/rebuild-revision';
 import type { Revision } from '../structure/revision';
 import { ANNOTATION_CHANGE, type Change, createContentChange } from './change';
+import { checkUpdateIsUnambiguous, hasInconsistentUpdate } from './check-update';
+import { usesResourceName } from './form-resources';
 import { compareCatalogs, compareTrailers } from './compare-catalogs';
 import {
   classifyAddedObject,
@@ -12,12 +15,13 @@ import {
   type SignedFieldNames,
 } from './compare-interactive-objects';
 import { comparePageTreeNodes } from './compare-pages';
-import { pairInteractiveObjects } from './pair-interactive-objects';
+import { isReordered, pairInteractiveObjects, reusesFieldName } from './pair-interactive-objects';
 import { ValueComparator } from './value-comparator';
 
 /**
  * Lists what `later` changes beyond the harmless. Viewers disagree on a file with a damaged table,
- * so such a file is compared twice: as its table has it, and as a viewer rebuilds it.
+ * so such a file is compared twice: as its table has it, and as a viewer rebuilds it. Throws
+ * `malformed_input` when what a viewer shows cannot be determined.
  */
 export async function compareRevisions(
   earlier: Revision,
@@ -26,8 +30,10 @@ export async function compareRevisions(
   context: TaskContext,
 ): Promise<Change[]> {
   const changes = await compareDocuments(earlier, later, signedFieldNames, context);
-  const isDamaged = later.hasBrokenEntry || hasInconsistentUpdate(later, earlier.length);
-  if (!isDamaged || changes.some(({ type }) => type === 'content')) return changes;
+  if (changes.some(({ type }) => type === 'content')) return changes;
+  checkUpdateIsUnambiguous(later, earlier.length);
+  if (later.rebuildStatus) return changes;
+  if (!later.hasBrokenEntry && !hasInconsistentUpdate(later, earlier.length)) return changes;
 
   const { file } = later;
   const rebuiltChanges = await compareDocuments(
@@ -45,6 +51,14 @@ async function compareDocuments(
   signedFieldNames: SignedFieldNames,
   context: TaskContext,
 ): Promise<Change[]> {
+  if (
+    !earlier.getCatalog() ||
+    [earlier, later].some(({ rebuildStatus }) => rebuildStatus === 'incomplete')
+  ) {
+    throw createPdfError(
+      `The objects of the PDF revision of ${later.length} bytes cannot all be read`,
+    );
+  }
   const comparator = new ValueComparator(earlier, later);
   const trailerChanges = compareTrailers(comparator);
   if (trailerChanges.length > 0) return trailerChanges;
@@ -81,10 +95,17 @@ async function compareDocuments(
   }
   for (const object of removed) changes.push(...classifyRemovedObject(comparator, object));
 
-  // The order of annotations decides which one is painted on top.
-  const laterOrder = pairs.flatMap(({ earlier }) => (earlier?.pageIndexes.length ? earlier : []));
-  if (laterOrder.some((object, index) => object !== earlierObjects[index])) {
-    changes.push(ANNOTATION_CHANGE);
+  if (isReordered(earlierObjects, pairs)) changes.push(ANNOTATION_CHANGE);
+  if (reusesFieldName(comparator, pairs)) changes.push(ANNOTATION_CHANGE);
+  if (
+    await usesResourceName(
+      earlier,
+      comparator.paintedStreams,
+      comparator.addedResourceNames,
+      context,
+    )
+  ) {
+    changes.push(createContentChange('resource that the content refers to'));
   }
   if (later.lastAmbiguousOffset >= earlier.length) {
     changes.push(createContentChange(`syntax error at ${later.lastAmbiguousOffset}`));

@@ -1,4 +1,4 @@
-import type { InteractiveObject } from '../structure/form';
+import { getFieldName, type InteractiveObject } from '../structure/form';
 import type { ValueComparator } from './value-comparator';
 
 export interface InteractivePairs {
@@ -37,4 +37,35 @@ export function pairInteractiveObjects(
     pairs: laterObjects.map((later) => ({ earlier: earlierByLater.get(later), later })),
     removed: [...unpaired],
   };
+}
+
+/** The order of annotations decides which one is painted on top. */
+export function isReordered(
+  earlierObjects: InteractiveObject[],
+  pairs: InteractivePairs['pairs'],
+): boolean {
+  return pairs
+    .flatMap(({ earlier }) => (earlier?.pageIndexes.length ? earlier : []))
+    .some((object, index) => object !== earlierObjects[index]);
+}
+
+/** Viewers give fields of the same name one value, so a new field can change an existing one. */
+export function reusesFieldName(
+  { later: revision }: ValueComparator,
+  pairs: InteractivePairs['pairs'],
+): boolean {
+  const addedNames = new Set(
+    pairs.flatMap(({ earlier, later }) =>
+      earlier ? [] : getFieldName(revision, later.dictionary),
+    ),
+  );
+  return (
+    addedNames.size > 0 &&
+    pairs.some(
+      ({ earlier, later: { dictionary } }) =>
+        earlier &&
+        (revision.getInheritedValue(dictionary, 'FT') ?? 'Sig') !== 'Sig' &&
+        addedNames.has(getFieldName(revision, dictionary)),
+    )
+  );
 }

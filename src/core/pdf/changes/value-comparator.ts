@@ -9,6 +9,7 @@ import {
   toArray,
 } from '../syntax/objects';
 import { decodeString } from '../syntax/strings';
+import { type FormResources, listAddedResourceNames, readFormResources } from './form-resources';
 
 /** Everything under these keys is painted. */
 const PAINTED_KEYS = new Set(['Resources', 'Contents', 'Group', 'AP', 'MK', 'OC', 'OCProperties']);
@@ -26,16 +27,22 @@ export class ValueComparator {
    * link to one is not followed, unless it is painted: one object can have a second role there.
    */
   readonly counterparts = new Map<PdfValue, PdfValue>();
+  /** Names that the painted resources gained because they share a dictionary with the form's `/DR`. */
+  readonly addedResourceNames = new Set<string>();
+  /** Of the earlier revision. */
+  readonly paintedStreams = new Set<PdfStream>();
   private readonly equalLinkedValues = new Map<PdfValue, PdfValue>();
   private readonly equalPaintedValues = new Map<PdfValue, PdfValue>();
   /** An optional content group is selected by its object number, not by its value. */
   private readonly layerNumbers: Set<number | null>;
+  private readonly formResources: FormResources;
 
   constructor(
     readonly earlier: Revision,
     readonly later: Revision,
   ) {
     this.layerNumbers = new Set([earlier, later].flatMap(listLayerNumbers));
+    this.formResources = readFormResources(later);
   }
 
   listChangedKeys(
@@ -97,10 +104,17 @@ export class ValueComparator {
     } else if (earlier instanceof Map) {
       if (!(later instanceof Map)) return false;
       budget.countSteps(1 + earlier.size + later.size);
-      for (const key of listKeys(earlier, later)) addPair(earlier.get(key), later.get(key), key);
+      for (const key of listKeys(earlier, later)) {
+        const addedNames = earlier.has(key)
+          ? null
+          : listAddedResourceNames(this.formResources, later, key);
+        if (addedNames) addedNames.forEach((name) => this.addedResourceNames.add(name));
+        else addPair(earlier.get(key), later.get(key), key);
+      }
     } else if (earlier instanceof PdfStream) {
       if (!(later instanceof PdfStream) || !this.isDataEqual(earlier, later)) return false;
       budget.countSteps(1 + earlier.dictionary.size + later.dictionary.size);
+      if (isPainted) this.paintedStreams.add(earlier);
       for (const key of listKeys(earlier.dictionary, later.dictionary)) {
         if (key !== 'Length') addPair(earlier.dictionary.get(key), later.dictionary.get(key), key);
       }

@@ -1,13 +1,14 @@
 import { readOrNull } from '../../asn1/read-or-null';
 import type { TaskContext } from '../../context';
 import { checkSignerCount } from '../../signer-limit';
+import { catchUnreadable } from '../budget';
 import { listInteractiveObjects } from '../structure/form';
 import { openIndexedRevision, openRevision } from '../structure/open-revision';
 import { listPageTreeNodes, type PageTreeNode } from '../structure/page-tree';
 import type { PdfFile } from '../structure/pdf-file';
 import { Revision } from '../structure/revision';
-import { PdfReference, toDictionary } from '../syntax/objects';
-import { catchUnreadable } from '../budget';
+import { PdfReference, type PdfValue, toDictionary } from '../syntax/objects';
+
 import {
   getSignedLength,
   isUsageRightsSignature,
@@ -32,10 +33,14 @@ export async function findSignatures(
   context: TaskContext,
 ): Promise<FoundSignatures> {
   const signatures = new Map<string, PdfSignature>();
+  const knownDictionaries = new Set<PdfSignature['dictionary']>();
   const addSignature = (signature: PdfSignature): void => {
+    if (knownDictionaries.has(signature.dictionary)) return;
+    knownDictionaries.add(signature.dictionary);
     // A later revision can hold a copy of a signature dictionary. The original comes first.
     const key = getIdentity(signature);
     if (!signatures.has(key)) signatures.set(key, signature);
+    // Each signer can have a document timestamp.
     checkSignerCount(signatures.size / 2);
   };
   const addSignedFields = async (revision: Revision, pages: PageTreeNode[]): Promise<boolean> => {
@@ -84,27 +89,26 @@ function listSignedFields(revision: Revision, pages: PageTreeNode[]): PdfSignatu
     const value = field.get('V');
     if (!(value instanceof PdfReference || value instanceof Map)) return [];
     const isSignatureField = revision.getInheritedValue(field, 'FT') === 'Sig';
-    const dictionary = readOrNull(() => toDictionary(revision.resolve(value)));
-    if (!dictionary) {
-      const isInUse =
-        value instanceof PdfReference &&
-        (revision.getEntry(value.number)?.type ?? 'free') !== 'free';
-      const isNull = isInUse && readOrNull(() => revision.getObject(value.number))?.value === null;
-      return isSignatureField && isInUse && !isNull ? readSignature(revision, null, field) : [];
-    }
+    if (isUnreadable(revision, value))
+      return isSignatureField ? readSignature(revision, null, field) : [];
+    const dictionary = toDictionary(revision.resolve(value));
     const isSigned =
-      dictionary.has('ByteRange') || (isSignatureField && dictionary.has('Contents'));
+      dictionary?.has('ByteRange') || (isSignatureField && dictionary?.has('Contents'));
     return isSigned ? readSignature(revision, dictionary, field) : [];
   });
 }
 
-const IDENTITY_PREFIX_SIZE = 64;
+/** Whether `value` refers to an object that is in use but cannot be parsed. */
+function isUnreadable(revision: Revision, value: PdfValue): boolean {
+  if (!(value instanceof PdfReference)) return false;
+  const isInUse = (revision.getEntry(value.number)?.type ?? 'free') !== 'free';
+  return isInUse && readOrNull(() => revision.getObject(value.number)) === null;
+}
 
-function getIdentity({ byteRange, contents }: PdfSignature): string {
-  const prefix = contents?.source
-    .subarray(contents.start, contents.end)
-    .subarray(0, IDENTITY_PREFIX_SIZE);
-  return `${byteRange.join()} ${String.fromCharCode(...(prefix ?? [])).toLowerCase()}`;
+function getIdentity({ byteRange, contents, revision }: PdfSignature): string {
+  const { crypto } = revision.file;
+  const stored = contents?.source.subarray(contents.start, contents.end) ?? new Uint8Array();
+  return `${byteRange.join()} ${crypto.decodeLatin1(stored).toLowerCase()}`;
 }
 
 function compareSigningOrder(first: PdfSignature, second: PdfSignature): number {

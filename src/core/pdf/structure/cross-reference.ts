@@ -1,5 +1,5 @@
 import { type Budget, createPdfError, STEPS_PER_PARSED_VALUE } from '../budget';
-import { hasTextAt } from '../syntax/bytes';
+import { CHARACTER_CLASSES, hasTextAt, WHITESPACE } from '../syntax/bytes';
 import { type PdfDictionary, PdfStream, toArray, toDictionary, toNumber } from '../syntax/objects';
 import { Parser } from '../syntax/parser';
 import { decodeStreamData, readStreamData } from '../syntax/streams';
@@ -15,6 +15,8 @@ export interface CrossReferenceSection {
   /** The end of everything that the section was read from. */
   end: number;
   trailer: PdfDictionary;
+  /** It lists an object twice or has a syntax error, so viewers can read it in different ways. */
+  isAmbiguous: boolean;
   listObjectNumbers(): number[];
   getEntry(objectNumber: number): CrossReferenceEntry | undefined;
 }
@@ -35,7 +37,7 @@ export function readSection(source: SectionSource, offset: number): CrossReferen
   const parser = new Parser(source.bytes, offset, source.budget);
   if (!parser.readKeyword('xref')) return readStreamSection(source, offset);
 
-  const table = readTableSection(source, parser);
+  const table = readTableSection(source, offset, parser);
   const streamOffset = toNumber(table.trailer.get('XRefStm'));
   if (streamOffset === null) return table;
   // ISO 32000-2 §7.5.8.4: in a hybrid file the table takes precedence over its stream.
@@ -43,15 +45,27 @@ export function readSection(source: SectionSource, offset: number): CrossReferen
   return {
     ...table,
     end: Math.max(table.end, stream.end),
+isAmbiguous: table.isAmbiguous || stream.isAmbiguous || hasConflict(table, stream),
     listObjectNumbers: () => [...table.listObjectNumbers(), ...stream.listObjectNumbers()],
     getEntry: (objectNumber) => table.getEntry(objectNumber) ?? stream.getEntry(objectNumber),
   };
 }
 
-function readTableSection(source: SectionSource, parser: Parser): CrossReferenceSection {
+/** iText lists the uncompressed objects of a hybrid file in both parts, with the same entries. */
+function hasConflict(table: CrossReferenceSection, stream: CrossReferenceSection): boolean {
+  return table.listObjectNumbers().some((objectNumber) => { const entry = stream.getEntry(objectNumber); return entry && JSON.stringify(entry) !== JSON.stringify(table.getEntry(objectNumber));
+  });
+}
+
+function readTableSection(
+  source: SectionSource,
+  offset: number,
+  parser: Parser,
+): CrossReferenceSection {
   const { bytes, budget } = source;
-  const { offset } = parser;
+
   const entryOffsets = new Map<number, number>();
+  let hasDuplicates = false;
   while (!parser.readKeyword('trailer')) {
     const firstNumber = parser.readInteger();
     const count = parser.readInteger();
@@ -61,11 +75,14 @@ function readTableSection(source: SectionSource, parser: Parser): CrossReference
     const lastTypeOffset = parser.offset + (count - 1) * TABLE_ENTRY_SIZE + TABLE_ENTRY_TYPE_OFFSET;
     const hasFixedWidth =
       hasTextAt(bytes, ' n', lastTypeOffset - 1) || hasTextAt(bytes, ' f', lastTypeOffset - 1);
+    const expectedSize = entryOffsets.size + count;
     for (let index = 0; index < count; index++) {
+      if (!hasFixedWidth) parser.peekByte();
       entryOffsets.set(firstNumber + index, parser.offset);
       if (hasFixedWidth && index < count - 1) parser.offset += TABLE_ENTRY_SIZE;
       else readTableEntry(source, parser);
     }
+    hasDuplicates ||= entryOffsets.size < expectedSize;
   }
   const trailer = toDictionary(parser.readValue());
   if (!trailer) throw createSectionError(offset);
@@ -73,10 +90,14 @@ function readTableSection(source: SectionSource, parser: Parser): CrossReference
     offset,
     end: parser.offset,
     trailer,
+    isAmbiguous: hasDuplicates || parser.isAmbiguous,
     listObjectNumbers: () => [...entryOffsets.keys()],
     getEntry(objectNumber) {
       const entryOffset = entryOffsets.get(objectNumber);
       if (entryOffset === undefined) return undefined;
+      // An entry that was located by its width must start a line.
+      if (CHARACTER_CLASSES[bytes[entryOffset - 1] ?? 0] !== WHITESPACE)
+        throw createSectionError(entryOffset);
       return readTableEntry(source, new Parser(bytes, entryOffset, budget));
     },
   };
@@ -116,13 +137,14 @@ function readStreamSection(source: SectionSource, offset: number): CrossReferenc
   const ranges = trailer.has('Index') ? readIntegers('Index') : [0, toNumber(trailer.get('Size'))];
   const rowSize = typeWidth + secondWidth + thirdWidth;
   const rowOffsets = new Map<number, number>();
-  for (let range = 0, rowOffset = 0; range < ranges.length; range += 2) {
+  let dataOffset = 0;
+  for (let range = 0; range < ranges.length; range += 2) {
     const firstNumber = ranges[range] ?? 0;
     const count = Math.max(0, ranges[range + 1] ?? 0);
     budget.countSteps(count * STEPS_PER_PARSED_VALUE);
-    for (let index = 0; index < count && rowOffset + rowSize <= data.length; index++) {
-      rowOffsets.set(firstNumber + index, rowOffset);
-      rowOffset += rowSize;
+    for (let index = 0; index < count && dataOffset + rowSize <= data.length; index++) {
+      rowOffsets.set(firstNumber + index, dataOffset);
+      dataOffset += rowSize;
     }
   }
 
@@ -130,6 +152,7 @@ function readStreamSection(source: SectionSource, offset: number): CrossReferenc
     offset,
     end: stream.dataStart + storedData.length,
     trailer,
+    isAmbiguous: rowOffsets.size * rowSize < dataOffset || parser.isAmbiguous,
     listObjectNumbers: () => [...rowOffsets.keys()],
     getEntry(objectNumber) {
       const rowOffset = rowOffsets.get(objectNumber);

@@ -24,25 +24,40 @@ export function openIndexedRevision(file: PdfFile, length: number): Revision | n
   });
 }
 
-function readSectionChain(file: PdfFile, length: number): CrossReferenceSection[] {
-  const keywordOffset = findLastText(file.bytes, 'startxref', length, MAX_TRAILING_SIZE);
-  if (keywordOffset < 0) return [];
-  const parser = new Parser(file.bytes.subarray(0, length), keywordOffset, file.budget);
-  parser.readKeyword('startxref');
+/** Returns the offset after the last `startxref` before `end`, or null when there is no keyword. */
+export function readStartOffset(file: PdfFile, end: number): number | null {
+  const keywordOffset = findLastText(file.bytes, 'startxref', end, MAX_TRAILING_SIZE);
+  return keywordOffset < 0 ? null : readOffsetAfterKeyword(file, keywordOffset, end);
+}
 
+export function readOffsetAfterKeyword(file: PdfFile, keywordOffset: number, end: number): number {
+  const parser = new Parser(file.bytes.subarray(0, end), keywordOffset, file.budget);
+  parser.readKeyword('startxref');
+  const offset = parser.readInteger();
+  if (offset === null) throw createPdfError(`PDF startxref at ${keywordOffset} has no offset`);
+  return file.headerOffset + offset;
+}
+
+/** Returns the offset of the section before `section`, or null when it is the first. */
+export function readPreviousOffset(file: PdfFile, section: CrossReferenceSection): number | null {
+  const offset = toNumber(section.trailer.get('Prev') ?? 0);
+  if (offset === null) {
+    throw createPdfError(`/Prev of the PDF section at ${section.offset} is not a direct number`);
+  }
+  return offset === 0 ? null : file.headerOffset + offset;
+}
+
+function readSectionChain(file: PdfFile, length: number): CrossReferenceSection[] {
   const sections: CrossReferenceSection[] = [];
-  for (let offset = parser.readInteger(); offset;) {
-    const section = file.readSection(file.headerOffset + offset);
+  for (let offset = readStartOffset(file, length); offset !== null;) {
+    const section = file.readSection(offset);
     if (section.end > length || sections.includes(section)) {
       throw createPdfError(`PDF cross-reference section at ${offset} is out of range or repeated`);
     }
     if (sections.push(section) > MAX_SECTION_COUNT) {
       throw createPdfError(`The PDF has more than ${MAX_SECTION_COUNT} cross-reference sections`);
     }
-    offset = toNumber(section.trailer.get('Prev'));
-    if (offset === null && section.trailer.has('Prev')) {
-      throw createPdfError(`/Prev of the PDF section at ${section.offset} is not a direct number`);
-    }
+    offset = readPreviousOffset(file, section);
   }
   return sections;
 }

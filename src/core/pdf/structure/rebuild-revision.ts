@@ -1,5 +1,5 @@
 import { readOrNull } from '../../asn1/read-or-null';
-import { findLastText } from '../syntax/bytes';
+
 import {
   type IndirectObject,
   type PdfDictionary,
@@ -12,8 +12,6 @@ import type { CrossReferenceEntry } from './cross-reference';
 import type { PdfFile } from './pdf-file';
 import { Revision } from './revision';
 
-/** Viewers rebuild the table when `startxref` is not this close to the end. */
-const STARTXREF_SEARCH_SIZE = 1024;
 const FAILED_PARSE_STEP_COUNT = 1000;
 
 interface ScanResult {
@@ -32,6 +30,7 @@ export function rebuildRevision(file: PdfFile, length: number): Revision {
         offset: 0,
         end: length,
         trailer,
+        isAmbiguous: false,
         listObjectNumbers: () => [...entries.keys()],
         getEntry: (objectNumber) => entries.get(objectNumber),
       },
@@ -42,14 +41,13 @@ export function rebuildRevision(file: PdfFile, length: number): Revision {
   // Reading an object stream needs the direct objects that give its length and encryption.
   objects.forEach(addDirectEntry);
   const directRevision = createRevision();
-  const objectStreams = objects.map((object) =>
-    hasStreamType(object, 'ObjStm')
-      ? readOrNull(() => directRevision.readObjectStream(object))
-      : null,
+  const containers = objects.filter((object) => hasStreamType(object, 'ObjStm'));
+  const objectStreams = new Map(
+    containers.map((object) => [object, readOrNull(() => directRevision.readObjectStream(object))]),
   );
-  objects.forEach((object, objectIndex) => {
+  objects.forEach((object) => {
     addDirectEntry(object);
-    objectStreams[objectIndex]?.objectNumbers.forEach((objectNumber, index) => {
+    objectStreams.get(object)?.objectNumbers.forEach((objectNumber, index) => {
       entries.set(objectNumber, {
         type: 'compressed',
         streamNumber: object.reference.number,
@@ -57,33 +55,13 @@ export function rebuildRevision(file: PdfFile, length: number): Revision {
       });
     });
   });
-  return createRevision();
+  const revision = createRevision();
+  revision.rebuildStatus = [...objectStreams.values()].includes(null) ? 'incomplete' : 'complete';
+  return revision;
 }
 
-/** Whether the bytes of `revision` from `start` disagree with its sections, or can hide them. */
-export function hasInconsistentUpdate(revision: Revision, start: number): boolean {
-  const { file, length } = revision;
-  if (findLastText(file.bytes, 'startxref', length, STARTXREF_SEARCH_SIZE) < 0) return true;
-
-  const listedObjects = new Set<IndirectObject>();
-  for (const section of revision.sections.filter(({ offset }) => offset >= start)) {
-    for (const objectNumber of section.listObjectNumbers()) {
-      const entry = section.getEntry(objectNumber);
-      if (entry?.type !== 'direct') continue;
-      const object = readOrNull(() => file.readObject(entry.offset));
-      if (object?.reference.number !== objectNumber) return true;
-      listedObjects.add(object);
-    }
-  }
-  const { objects, trailers } = scanObjects(file, start, length);
-  const listedTrailerCount = revision.sections.filter(({ offset }) => offset >= start).length;
-  return (
-    trailers.length > listedTrailerCount ||
-    objects.some((object) => !listedObjects.has(object) && !hasStreamType(object, 'XRef'))
-  );
-}
-
-function scanObjects(file: PdfFile, start: number, end: number): ScanResult {
+/** Finds the objects and trailers between `start` and `end`, skipping stream data. */
+export function scanObjects(file: PdfFile, start: number, end: number): ScanResult {
   const bytes = file.bytes.subarray(0, end);
   const parser = new Parser(bytes, start, file.budget);
   const result: ScanResult = { objects: [], trailers: [] };
@@ -123,6 +101,6 @@ function scanObjects(file: PdfFile, start: number, end: number): ScanResult {
   return result;
 }
 
-function hasStreamType({ value }: IndirectObject, type: string): boolean {
+export function hasStreamType({ value }: IndirectObject, type: string): boolean {
   return value instanceof PdfStream && value.dictionary.get('Type') === type;
 }

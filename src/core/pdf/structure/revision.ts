@@ -25,6 +25,8 @@ export class Revision {
   hasBrokenEntry = false;
   /** The highest offset of an object that was read and has a syntax error. */
   lastAmbiguousOffset = -1;
+  /** Set when the table was rebuilt. `incomplete`: an object stream could not be read. */
+  rebuildStatus: 'complete' | 'incomplete' | null = null;
   private readonly objects = new Map<number, IndirectObject | null>();
   private readDepth = 0;
 

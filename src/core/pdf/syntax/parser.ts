@@ -23,6 +23,11 @@ const MAX_TOKEN_LENGTH = 4096;
 /** A shorter run of bytes is included in the fixed cost of a value. */
 const UNCOUNTED_RUN_LENGTH = 32;
 
+export function decodeNameEscapes(name: string): string {
+  if (!name.includes('#')) return name;
+  return name.replace(/#([\da-f]{2})/gi, (_, hex) => String.fromCharCode(parseInt(hex, 16)));
+}
+
 /** Parses objects from `offset`. Like a viewer, it continues past tokens that do not belong. */
 export class Parser {
   isAmbiguous = false;
@@ -128,9 +133,7 @@ export class Parser {
 
   private readName(): string {
     this.offset++;
-    const name = this.readToken();
-    if (!name.includes('#')) return name;
-    return name.replace(/#([\da-f]{2})/gi, (_, hex) => String.fromCharCode(parseInt(hex, 16)));
+    return decodeNameEscapes(this.readToken());
   }
 
   private readNumberOrReference(): PdfValue {
@@ -179,7 +182,8 @@ export class Parser {
         this.isAmbiguous = true;
         continue;
       }
-      if (dictionary.has(key)) this.isAmbiguous = true;
+      // Some timestamping tools write /Type twice.
+      if (dictionary.has(key) && key !== 'Type') this.isAmbiguous = true;
       dictionary.set(key, this.readValue(depth + 1));
     }
     if (this.bytes[++this.offset] === GREATER_THAN) this.offset++;
