@@ -41,6 +41,11 @@ export function createCanonicalizationBudget(document: XmlDocument): Canonicaliz
   return { remainingLength: 2 ** 25 + 8 * document.sourceLength };
 }
 
+export function spendBudget(budget: CanonicalizationBudget, length: number): void {
+  budget.remainingLength -= length;
+  if (budget.remainingLength < 0) throw new XmlError('Referenced content exceeds its size limit');
+}
+
 /** Returns the canonical UTF-8 form in parts. Throws `XmlError` when `budget` is used up. */
 export async function canonicalize(
   subset: XmlSubset,
@@ -48,13 +53,13 @@ export async function canonicalize(
   budget: CanonicalizationBudget,
   { yieldControl }: Pick<TaskContext, 'yieldControl'>,
 ): Promise<Uint8Array[]> {
+  spendBudget(budget, subset.apex.children.length);
   const nodes = 'root' in subset.apex ? listTopLevelNodes(subset.apex, method) : [subset.apex];
   const stack: Frame[] = [{ nodes, index: 0, endTag: '', renderedScope: INITIAL_SCOPE }];
   const parts: Uint8Array[] = [];
   for (;;) {
     const { text, cost } = renderSlice(stack, subset, method);
-    budget.remainingLength -= cost;
-    if (budget.remainingLength < 0) throw new XmlError('Canonical XML exceeds its size limit');
+    spendBudget(budget, cost);
     parts.push(utf8fromStringLoose(text));
     if (stack.length === 0) return parts;
     await yieldControl?.();

@@ -17,3 +17,20 @@ export function decodeXml(bytes: Uint8Array): string {
   const declaration = head.subarray(start, head.indexOf(GREATER_THAN_BYTE) + 1);
   return legacyHookDecode(bytes, getEncoding(declaration, { defaultEncoding: 'utf-8' }));
 }
+
+const LATIN_1_DECLARATION_PATTERN =
+  /^\s*<\?xml[^>]*encoding\s*=\s*["'](?:iso[-_]?8859-1|latin1)["']/i;
+const C1_START = 0x80;
+const C1_BYTES = Uint8Array.from({ length: 32 }, (_, index) => C1_START + index);
+
+/**
+ * `decodeXml` reads ISO-8859-1 as windows-1252, which shows the euro signs and quotes that writers
+ * meant. Signing tools read those bytes as control characters, and so must a signature check.
+ */
+export function restoreLatin1Controls(text: string): string {
+  if (!LATIN_1_DECLARATION_PATTERN.test(text)) return text;
+  const characters = legacyHookDecode(C1_BYTES, 'windows-1252');
+  return text.replace(new RegExp(`[${characters}]`, 'g'), (character) =>
+    String.fromCharCode(C1_START + characters.indexOf(character)),
+  );
+}

@@ -7,6 +7,8 @@ import { type XmlDocument, type XmlElement, XmlError, type XmlNode } from './xml
 
 /** The number of characters parsed between two yields. */
 const SLICE_LENGTH = 2 ** 16;
+/** Bounds the memory of the tree. An indented invoice has about 60,000 nodes per megabyte. */
+const MAX_NODE_COUNT = 3_000_000;
 
 const DECLARATION_PATTERN =
   /^[ \t\n]*<\?xml(?:[ \t\n]+\w+[ \t\n]*=[ \t\n]*(["'])[-.:\w]*\1){1,3}[ \t\n]*\?>/;
@@ -35,6 +37,7 @@ class XmlParser {
   private readonly elements: XmlElement[] = [];
   private openElement: XmlElement | null = null;
   private depth = 0;
+  private nodeCount = 0;
   private offset: number;
 
   constructor(source: string) {
@@ -67,6 +70,8 @@ class XmlParser {
   }
 
   private appendNode(node: XmlNode): void {
+    if (++this.nodeCount > MAX_NODE_COUNT)
+      throw this.createError(`Node count exceeds ${MAX_NODE_COUNT}`);
     (this.openElement?.children ?? this.topLevelNodes).push(node);
   }
 
@@ -88,7 +93,7 @@ class XmlParser {
     const end = markupStart < 0 ? this.text.length : markupStart;
     const characters = this.text.slice(this.offset, end);
     if (this.openElement) {
-      this.openElement.children.push(unescapeText(characters));
+      this.appendNode(unescapeText(characters));
     } else if (!WHITESPACE_PATTERN.test(characters)) {
       throw this.createError('Text outside the root element');
     }

@@ -24,6 +24,8 @@ const ATTRIBUTE_PATTERN = new RegExp(
 );
 const TAG_END_PATTERN = /[ \t\n]*\/?>/y;
 const DECLARATION_PREFIX = 'xmlns:';
+/** Canonicalization rereads the attributes of all ancestors for each referenced element. */
+const MAX_ATTRIBUTE_COUNT = 256;
 const NO_ATTRIBUTES: readonly XmlAttribute[] = [];
 
 /** Reads the start tag whose `<` is at `start`, in text with normalized line ends. */
@@ -35,7 +37,7 @@ export function readStartTag(text: string, start: number, parent: XmlElement | n
   let offset = start + 1 + name.length;
   let scope = parent?.scope ?? INITIAL_SCOPE;
   let attributes = NO_ATTRIBUTES;
-  if (text[offset] !== '>') {
+  if (text[offset] !== '>' && text[offset] !== '/') {
     const { values, end } = readAttributeValues(text, offset);
     scope = extendScope(scope, values);
     attributes = resolveAttributes(scope, values);
@@ -71,6 +73,9 @@ function readAttributeValues(
   for (let match; (match = ATTRIBUTE_PATTERN.exec(text));) {
     const name = match[1] ?? '';
     if (values.has(name)) throw new XmlError(`Duplicate attribute ${name} at offset ${end}`);
+    if (values.size === MAX_ATTRIBUTE_COUNT) {
+      throw new XmlError(`Attribute count exceeds ${MAX_ATTRIBUTE_COUNT} at offset ${end}`);
+    }
     // XML 1.0 §3.3.3: literal whitespace becomes a space; a character reference does not.
     values.set(name, unescapeText((match[2] ?? match[3] ?? '').replace(/[\t\n]/g, ' ')));
     end = ATTRIBUTE_PATTERN.lastIndex;

@@ -5,8 +5,9 @@ import type { CryptoProvider } from '../crypto/provider';
 import { readHashAlgorithm } from './algorithm-uris';
 import { findElements, readBase64, type XmlElement } from './xml-tree';
 
-/** Real signatures carry a handful. Each one can cost a signature check. */
-const MAX_CERTIFICATE_COUNT = 100;
+// Real signatures carry a handful of each, and every certificate is hashed for every reference.
+const MAX_CERTIFICATE_COUNT = 50;
+const MAX_CERTIFICATE_REFERENCE_COUNT = 10;
 
 /** Parses base64 certificate elements, skipping those that are unreadable. */
 export function readCertificates(elements: readonly XmlElement[]): Certificate[] {
@@ -20,7 +21,7 @@ export function readCertificates(elements: readonly XmlElement[]): Certificate[]
 export function findCertificateReferences(signedProperties: XmlElement | undefined): XmlElement[] {
   return ['SigningCertificate', 'SigningCertificateV2']
     .flatMap((name) => findElements(signedProperties, 'SignedSignatureProperties', name, 'Cert'))
-    .slice(0, MAX_CERTIFICATE_COUNT);
+    .slice(0, MAX_CERTIFICATE_REFERENCE_COUNT);
 }
 
 /** `unsupported`: no reference matches, and one of them uses an unknown hash algorithm. */

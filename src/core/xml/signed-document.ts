@@ -1,6 +1,7 @@
 import type { TaskContext } from '../context';
 import { DSIG_NAMESPACE } from './algorithm-uris';
 import { type CanonicalizationBudget, createCanonicalizationBudget } from './canonicalize';
+import { restoreLatin1Controls } from './decode-xml';
 import { parseXml } from './parse-xml';
 import { findAncestorOrSelf, type XmlDocument, type XmlElement, XmlError } from './xml-tree';
 
@@ -20,7 +21,7 @@ export async function parseSignedDocument(
   text: string,
   context: TaskContext,
 ): Promise<SignedDocument> {
-  const document = await parseXml(text, context);
+  const document = await parseXml(restoreLatin1Controls(text), context);
   const signatures: XmlElement[] = [];
   const elementsById = new Map<string, XmlElement | null>();
   for (const element of document.elements) {

@@ -9,7 +9,7 @@ import {
   readCanonicalizationMethod,
   readHashAlgorithm,
 } from './algorithm-uris';
-import { canonicalize, type XmlSubset } from './canonicalize';
+import { canonicalize, spendBudget, type XmlSubset } from './canonicalize';
 import type { CanonicalizationMethod } from './render-start-tag';
 import { isSignature, requireElementById, type SignedDocument } from './signed-document';
 import {
@@ -17,6 +17,7 @@ import {
   findElements,
   getAttribute,
   getText,
+  isElement,
   readBase64,
   requireElement,
   resolvePrefix,
@@ -35,6 +36,7 @@ export interface ReferenceCheck {
 type ElementFilter = NonNullable<XmlSubset['isExcluded']>;
 
 const ENVELOPED_TRANSFORM = `${DSIG_NAMESPACE}enveloped-signature`;
+const BASE64_TRANSFORM = `${DSIG_NAMESPACE}base64`;
 const XPATH_TRANSFORM = 'http://www.w3.org/TR/1999/REC-xpath-19991116';
 const XPATH_FILTER_2_TRANSFORM = 'http://www.w3.org/2002/06/xmldsig-filter2';
 
@@ -62,9 +64,17 @@ export async function verifyReference(
     ? document.root
     : requireElementById(document, XPOINTER_ID_PATTERN.exec(uri)?.[2] ?? uri.slice(1));
 
-  const transforms = readTransforms(reference, signature);
-  if (!hash || !transforms) return { status: 'unsupported_algorithm', target, hash };
-  const { isExcluded, method } = transforms;
+  const transforms = findElements(reference, 'Transforms', 'Transform');
+  if (hash && isBase64Object(target, transforms)) {
+    spendBudget(document.budget, target.children.length + getText(target).length);
+    const content = readBase64(target);
+    if (!content) return { status: 'digest_mismatch', target, hash };
+    return { status: await compareDigest(hash, [content], expectedDigest, context), target, hash };
+  }
+
+  const pipeline = readPipeline(transforms, signature);
+  if (!hash || !pipeline) return { status: 'unsupported_algorithm', target, hash };
+  const { isExcluded, method } = pipeline;
   if (findAncestorOrSelf(target, isExcluded)) {
     return { status: 'incomplete_coverage', target: null, hash };
   }
@@ -73,20 +83,38 @@ export async function verifyReference(
   const withComments = method.withComments && uri.startsWith('#xpointer(');
   const subset = { apex: isDocument ? document : target, isExcluded };
   const parts = await canonicalize(subset, { ...method, withComments }, document.budget, context);
+  return { status: await compareDigest(hash, parts, expectedDigest, context), target, hash };
+}
+
+async function compareDigest(
+  hash: HashAlgorithm,
+  parts: Uint8Array[],
+  expectedDigest: Uint8Array,
+  context: TaskContext,
+): Promise<'intact' | 'digest_mismatch'> {
   const digest = await computeDigest(hash, parts, context);
-  const status = areBytesEqual(digest, expectedDigest) ? 'intact' : 'digest_mismatch';
-  return { status, target, hash };
+  return areBytesEqual(digest, expectedDigest) ? 'intact' : 'digest_mismatch';
+}
+
+/** The base64 transform signs text alone (XML Signature §6.6.2), so the target must hold no markup. */
+function isBase64Object(target: XmlElement, transforms: XmlElement[]): boolean {
+  return (
+    transforms.length === 1 &&
+    getAlgorithmUri(transforms[0]) === BASE64_TRANSFORM &&
+    target.localName === 'Object' &&
+    target.namespaceUri === DSIG_NAMESPACE &&
+    !target.children.some(isElement)
+  );
 }
 
 /**
  * Accepts filters that remove signatures, then at most one canonicalization. Any other transform
  * could leave content unsigned, and gives null.
  */
-function readTransforms(
-  reference: XmlElement,
+function readPipeline(
+  transforms: XmlElement[],
   signature: XmlElement,
 ): { isExcluded: ElementFilter; method: CanonicalizationMethod } | null {
-  const transforms = findElements(reference, 'Transforms', 'Transform');
   const lastTransform = transforms[transforms.length - 1];
   const method = lastTransform ? readCanonicalizationMethod(lastTransform) : null;
   const filters = method ? transforms.slice(0, -1) : transforms;

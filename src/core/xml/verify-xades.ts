@@ -1,8 +1,7 @@
 import type { Certificate } from '../certificate/parse-certificate';
 import { verifyTimestampToken } from '../cms/verify-timestamp';
 import type { VerificationContext } from '../context';
-import { InspectionError } from '../errors';
-import { MAX_SIGNER_COUNT } from '../limits';
+import { checkSignerCount } from '../signer-limit';
 import type { SignatureEvidence } from '../verdict/evidence';
 import type { Timestamp } from '../verdict/schema';
 import {
@@ -26,6 +25,7 @@ import {
 } from './xml-tree';
 
 const SIGNATURE_TAG_PATTERN = /[<:](?:Signature|SignatureValue|SignedInfo)[\s/>]/;
+const PROPERTY_CONTAINERS = ['QualifyingProperties', 'SignatureProperties'];
 
 /** Returns one entry for each top-level signature. Damage gives `signature_unreadable`, never []. */
 export async function verifyXadesSignatures(
@@ -43,11 +43,7 @@ export async function verifyXadesSignatures(
     return isSigned ? [createUnreadableEvidence()] : [];
   }
 
-  const signerCount = document.elements.filter(isSignature).length;
-  if (signerCount > MAX_SIGNER_COUNT) {
-    const message = `XML has ${signerCount} signatures, more than ${MAX_SIGNER_COUNT}`;
-    throw new InspectionError('malformed_input', message, 'signer_count');
-  }
+  checkSignerCount(document.elements.filter(isSignature).length);
 
   const evidence: SignatureEvidence[] = [];
   for (const signature of document.signatures) {
@@ -66,8 +62,8 @@ function isOrphanedSignedInfo(element: XmlElement): boolean {
 /** The root; or, when the signature is the root, the objects in which it envelops the content. */
 function listContentElements(signature: XmlElement, { root }: SignedDocument): XmlElement[] | null {
   if (signature !== root) return [root];
-  const objects = findElements(signature, 'Object').filter(
-    (object) => findElements(object, 'QualifyingProperties').length === 0,
+  const objects = findElements(signature, 'Object').filter((object) =>
+    PROPERTY_CONTAINERS.every((name) => findElements(object, name).length === 0),
   );
   // A manifest stands for content that is elsewhere.
   const hasManifest = findElements(signature, 'Object', 'Manifest').length > 0;

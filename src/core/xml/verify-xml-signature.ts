@@ -40,6 +40,7 @@ interface SignerCheck {
 
 const XADES_NAMESPACE_PREFIX = 'http://uri.etsi.org/01903/';
 const MAX_REFERENCE_COUNT = 100;
+const MAX_SIGNER_CANDIDATE_COUNT = 10;
 
 /** Proof of a change outranks a check that could not be made. */
 const FAILURE_RANKING: readonly IntegrityStatus[] = [
@@ -134,16 +135,23 @@ async function verifySigner(
   }));
   const namedCandidates = candidates.filter(({ referenceOutcome }) => referenceOutcome === 'match');
   const otherCandidates = candidates.filter(({ referenceOutcome }) => referenceOutcome !== 'match');
+  const orderedCandidates = [...namedCandidates, ...otherCandidates].slice(
+    0,
+    MAX_SIGNER_CANDIDATE_COUNT,
+  );
 
   let failure: SignerCheck | undefined;
-  for (const { certificate, referenceOutcome } of [...namedCandidates, ...otherCandidates]) {
+  for (const { certificate, referenceOutcome } of orderedCandidates) {
     const outcome = check
       ? crypto.verifySignature({ ...check, publicKey: certificate.publicKey })
       : 'unsupported';
     if (outcome === 'verified')
       return { status: REFERENCE_STATUSES[referenceOutcome], certificate };
-    const status = outcome === 'mismatch' ? 'signature_mismatch' : 'unsupported_algorithm';
-    failure ??= { status, certificate };
+    // That a certificate of someone else does not fit says nothing about the signature.
+    if (referenceOutcome !== 'mismatch') {
+      const status = outcome === 'mismatch' ? 'signature_mismatch' : 'unsupported_algorithm';
+      failure ??= { status, certificate };
+    }
     await yieldControl?.();
   }
   return failure ?? { status: 'signer_certificate_missing', certificate: null };
