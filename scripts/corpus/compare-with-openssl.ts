@@ -14,9 +14,11 @@ const NAME_FIELDS = {
 
 function runX509(certificate: CertificateDetails, options: string[]): string {
   const input = Buffer.from(certificate.der, 'base64');
-  return execFileSync('openssl', ['x509', '-inform', 'DER', '-noout', ...options], {
+  const output = execFileSync('openssl', ['x509', '-inform', 'DER', '-noout', ...options], {
     input,
-  }).toString();
+  });
+  // The app removes control characters from certificate text.
+  return output.toString().replace(/[\x80-\x9f]/g, '');
 }
 
 function readField(output: string, name: string): string | null {
@@ -26,10 +28,9 @@ function readField(output: string, name: string): string | null {
 function readName(output: string): Partial<PartyName> {
   const entries = Object.entries(NAME_FIELDS).map(([key, name]) => [key, readField(output, name)]);
   const name: Partial<PartyName> = Object.fromEntries(entries);
-  // Italian issuers write this where a holder has no organization, and the app shows none.
-  return name.organization?.toLowerCase() === 'non presente'
-    ? { ...name, organization: null }
-    : name;
+  // The app shows no placeholder, and shows a VAT number apart from the organization's name.
+  const organization = name.organization?.replace(/^non presente$|[/:] ?\d{11}$/i, '') || null;
+  return { ...name, organization };
 }
 
 function readFingerprint(certificate: CertificateDetails, algorithm: string): string | undefined {

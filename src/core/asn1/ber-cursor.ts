@@ -1,3 +1,4 @@
+import { MAX_ELEMENT_COUNT } from '../limits';
 import {
   type BerElement,
   checkDepth,
@@ -88,27 +89,40 @@ export class BerCursor {
     return this.peekTag() === tag ? this.read() : undefined;
   }
 
-  /** Locates the contents of a primitive or constructed octet string (X.690 §8.7). */
+  /** Locates the contents of a primitive or constructed octet string (X.690 §8.7), a last child. */
   readOctetChunks(): ChunkRanges {
     const ranges: ChunkRanges = { starts: [], ends: [], totalLength: 0 };
     const outerDepth = this.ancestors.length;
-    let elementCount = 0;
+    let constructedCount = 0;
     do {
-      checkElementCount(++elementCount);
-      const tag = this.bytes[this.offset];
-      if (tag === Tag.OctetString) this.readChunk(ranges);
-      else if (tag === CHUNKED_OCTET_STRING) this.enter(CHUNKED_OCTET_STRING);
-      else throw createBerError(`Expected an octet string at offset ${this.offset}, found ${tag}`);
+      if (this.peekTag() === Tag.OctetString) {
+        this.readPrimitiveChunks(ranges);
+      } else {
+        checkElementCount(++constructedCount);
+        this.enter(CHUNKED_OCTET_STRING);
+      }
       while (this.ancestors.length > outerDepth && this.isAtEnd()) this.leave();
     } while (this.ancestors.length > outerDepth);
     return ranges;
   }
 
-  private readChunk(ranges: ChunkRanges): void {
-    const { contentStart, contentEnd } = readHeader(this.bytes, this.offset, this.current.limit);
-    this.offset = contentEnd ?? contentStart;
-    ranges.starts.push(contentStart);
-    ranges.ends.push(this.offset);
-    ranges.totalLength += this.offset - contentStart;
+  /** Reads a run of sibling chunks. It can be 50,000 long, so the loop works on locals only. */
+  private readPrimitiveChunks(ranges: ChunkRanges): void {
+    const { bytes } = this;
+    const { limit } = this.current;
+    const { starts, ends } = ranges;
+    let { offset } = this;
+    let { totalLength } = ranges;
+    const tag = bytes[offset];
+    do {
+      const { contentStart, contentEnd } = readHeader(bytes, offset, limit);
+      offset = contentEnd ?? contentStart;
+      totalLength += offset - contentStart;
+      starts.push(contentStart);
+      ends.push(offset);
+    } while (offset < limit && bytes[offset] === tag && ends.length <= MAX_ELEMENT_COUNT);
+    checkElementCount(ends.length);
+    this.offset = offset;
+    ranges.totalLength = totalLength;
   }
 }

@@ -128,14 +128,14 @@ function findIndefiniteEnd(bytes: Uint8Array, start: number, limit: number, dept
   return offset;
 }
 
-export function readChildren(parent: BerElement, maxCount = MAX_ELEMENT_COUNT): BerElement[] {
+export function readChildren(parent: BerElement): BerElement[] {
   if (!(parent.tag & CONSTRUCTED_BIT)) {
     throw createBerError(`ASN.1 element at offset ${parent.start} is not constructed`);
   }
   const children: BerElement[] = [];
   for (let offset = parent.contentStart; offset < parent.contentEnd;) {
     const child = readElement(parent.bytes, offset, parent.contentEnd, parent.depth + 1);
-    checkElementCount(children.push(child), maxCount);
+    checkElementCount(children.push(child));
     offset = child.end;
   }
   return children;

@@ -1,4 +1,4 @@
-import { type BerElement, readChildren, requireTag, Tag } from '../asn1/ber';
+import { type BerElement, checkElementCount, readChildren, requireTag, Tag } from '../asn1/ber';
 import { readObjectIdentifier } from '../asn1/values';
 
 /** Bounds every list of a SignedData that takes work for each entry. Genuine files have tens. */
@@ -11,7 +11,9 @@ export interface Attribute {
 
 /** The entries of an optional SET OF or SEQUENCE OF. */
 export function readList(list: BerElement | undefined): BerElement[] {
-  return list ? readChildren(list, MAX_LIST_LENGTH) : [];
+  const entries = list ? readChildren(list) : [];
+  checkElementCount(entries.length, MAX_LIST_LENGTH);
+  return entries;
 }
 
 export function readAttributes(list: BerElement | undefined): Attribute[] {

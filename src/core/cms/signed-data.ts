@@ -63,6 +63,9 @@ export function parseSignedData(bytes: Uint8Array): SignedData {
   const certificates = readCertificates(cursor.readOptional(getContextTag(0)));
   const revocationData = readRevocationChoices(cursor.readOptional(getContextTag(1)));
   const signers = readSignerInfos(cursor.read());
+  // SignedData, its explicit tag and the ContentInfo must all end, or the file is truncated.
+  cursor.leave();
+  cursor.leave();
   cursor.leave();
   return { contentType, contentChunks, certificates, revocationData, signers };
 }

@@ -3,7 +3,7 @@ import { readOrNull } from '../asn1/read-or-null';
 import { readOctetString, readTime } from '../asn1/values';
 import { areBytesEqual } from '../bytes';
 import { readHashAlgorithm } from '../certificate/algorithms';
-import { describeCertificate } from '../certificate/describe-certificate';
+import { describeName } from '../certificate/describe-name';
 import type { Certificate } from '../certificate/parse-certificate';
 import type { VerificationContext } from '../context';
 import { computeDigest } from '../crypto/compute-digest';
@@ -77,9 +77,7 @@ export async function verifyTimestampToken(
   const claims = {
     type,
     time: info.time.toISOString(),
-    authorityName:
-      signerCertificate &&
-      describeCertificate(signerCertificate, context.crypto).subject.displayName,
+    authorityName: signerCertificate && describeName(signerCertificate.subject).displayName,
   };
   const isIntact = integrity === 'intact' && (await matchesImprint(info, messageParts, context));
   if (!isIntact || !signerCertificate) return { ...claims, status: 'broken' };

@@ -18,7 +18,7 @@ test.each([
   ['XML in UTF-16BE', utf16('\ufeff\n<a/>').swap16(), 'xml'],
   ['XML in UTF-16 without a BOM', utf16('<?xml version="1.0"?><a/>'), 'xml'],
   ['a PNG', latin1('\x89PNG\r\n\x1a\n'), 'png'],
-  ['a JPEG', latin1('\xff\xd8\xff\xe0'), 'jpg'],
+  ['a JPEG', latin1('\xff\xd8\xff\xe0'), 'jpeg'],
   ['a little-endian TIFF', latin1('II*\0'), 'tiff'],
   ['a big-endian TIFF', latin1('MM\0*'), 'tiff'],
   ['RTF', latin1('{\\rtf1'), 'rtf'],

@@ -3,12 +3,15 @@ import type { NativeCodec } from '../crypto/provider';
 
 const SLICE_SIZE = 2 ** 16;
 const SLICES_PER_YIELD = 16;
-const LINE_FEED = '\n';
+const GROUP_LENGTH = 4;
+const HALF_GROUP = /^[A-Za-z0-9+/]{2}$/;
 const OUTSIDE_ALPHABET = /[^A-Za-z0-9+/]+/g;
 
 interface DecodedSlice {
   bytes: Uint8Array;
-  /** Text that belongs to a group which the next slice completes. */
+  /** The number of characters at the end of the slice that the next slice must read again. */
+  unreadLength: number;
+  /** The characters of an incomplete group, which go before the next slice. */
   remainder: string;
 }
 
@@ -18,20 +21,24 @@ function findTextEnd(text: string): number {
   return indexes.length > 0 ? Math.min(...indexes) : -1;
 }
 
+/**
+ * Decodes up to the last line end, unless that splits a group. Removing line ends first would
+ * double the time, and lines nearly always hold whole groups.
+ */
+function decodeWholeLines(text: string, codec: NativeCodec): DecodedSlice | null {
+  const end = text.lastIndexOf('\n', text.length - GROUP_LENGTH) + 1 || text.length - GROUP_LENGTH;
+  if (!HALF_GROUP.test(text.slice(end, end + 2))) return null;
+  // With half a group more, the result has 3n + 1 bytes exactly when the earlier groups are whole.
+  const bytes = codec.decodeBase64(text.slice(0, end + 2));
+  if (bytes.length % 3 !== 1) return null;
+  return { bytes: bytes.subarray(0, -1), unreadLength: text.length - end, remainder: '' };
+}
+
 function decodeWholeGroups(text: string, codec: NativeCodec): DecodedSlice {
-  // Lines nearly always hold whole groups, and removing their ends costs more than decoding them.
-  // Two extra characters yield a length of 3n + 1 exactly when the groups before them are whole.
-  const linesLength = text.lastIndexOf(LINE_FEED) + 1 || text.length;
-  const bytes = codec.decodeBase64(`${text.slice(0, linesLength)}AA`);
-  if (bytes.length % 3 === 1 && text.length - linesLength < SLICE_SIZE) {
-    return { bytes: bytes.subarray(0, -1), remainder: text.slice(linesLength) };
-  }
   const characters = text.replace(OUTSIDE_ALPHABET, '');
-  const groupsLength = characters.length - (characters.length % 4);
-  return {
-    bytes: codec.decodeBase64(characters.slice(0, groupsLength)),
-    remainder: characters.slice(groupsLength),
-  };
+  const end = characters.length - (characters.length % GROUP_LENGTH);
+  const bytes = codec.decodeBase64(characters.slice(0, end));
+  return { bytes, unreadLength: 0, remainder: characters.slice(end) };
 }
 
 /** Decodes ASCII base64 up to its padding or PEM footer, without holding it all as a string. */
@@ -39,21 +46,22 @@ export async function decodeBase64(
   input: Uint8Array,
   { crypto, yieldControl }: TaskContext,
 ): Promise<Uint8Array> {
-  const output = new Uint8Array(Math.ceil((input.length * 3) / 4));
+  const output = new Uint8Array(Math.ceil((input.length * 3) / GROUP_LENGTH));
   let outputLength = 0;
+  let offset = 0;
   let remainder = '';
   for (let sliceCount = 1; ; sliceCount++) {
-    const sliceEnd = sliceCount * SLICE_SIZE;
-    const text = remainder + crypto.decodeLatin1(input.subarray(sliceEnd - SLICE_SIZE, sliceEnd));
+    const text = remainder + crypto.decodeLatin1(input.subarray(offset, offset + SLICE_SIZE));
     const textEnd = findTextEnd(text);
-    if (textEnd >= 0 || sliceEnd >= input.length) {
+    if (textEnd >= 0 || offset + SLICE_SIZE >= input.length) {
       const bytes = crypto.decodeBase64(textEnd >= 0 ? text.slice(0, textEnd) : text);
       output.set(bytes, outputLength);
       return output.subarray(0, outputLength + bytes.length);
     }
-    const slice = decodeWholeGroups(text, crypto);
+    const slice = decodeWholeLines(text, crypto) ?? decodeWholeGroups(text, crypto);
     output.set(slice.bytes, outputLength);
     outputLength += slice.bytes.length;
+    offset += SLICE_SIZE - slice.unreadLength;
     remainder = slice.remainder;
     if (sliceCount % SLICES_PER_YIELD === 0) await yieldControl?.();
   }

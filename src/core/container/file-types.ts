@@ -12,12 +12,12 @@ export const XML_MIME = 'application/xml';
 const OFFICE = 'application/vnd.openxmlformats-officedocument';
 const OPEN_DOCUMENT = 'application/vnd.oasis.opendocument';
 
-/** The first extension is the preferred one. */
+/** The first extension is the one that Apple prefers: iOS appends it to a name that has another. */
 const FILE_TYPES: [mime: string, uti: string, ...extensions: [string, ...string[]]][] = [
   [PDF_MIME, 'com.adobe.pdf', 'pdf'],
   [XML_MIME, 'public.xml', 'xml'],
   ['image/png', 'public.png', 'png'],
-  ['image/jpeg', 'public.jpeg', 'jpg', 'jpeg'],
+  ['image/jpeg', 'public.jpeg', 'jpeg', 'jpg'],
   ['image/tiff', 'public.tiff', 'tiff', 'tif'],
   ['image/gif', 'com.compuserve.gif', 'gif'],
   ['image/bmp', 'com.microsoft.bmp', 'bmp'],

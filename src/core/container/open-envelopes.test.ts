@@ -60,6 +60,11 @@ test('refuses a sixth envelope', async () => {
   await expect(open(nest(6))).rejects.toMatchObject({ code: 'nesting_too_deep' });
 });
 
+test('refuses BER that lacks only its last end-of-contents marker', async () => {
+  const bytes = signCms(content, { chunkSize: 1000 }).subarray(0, -2);
+  await expect(open(bytes)).rejects.toMatchObject({ code: 'malformed_input' });
+});
+
 test('refuses a detached signature', async () => {
   await expect(open(signCms(content, { isDetached: true }))).rejects.toMatchObject({
     code: 'detached_signature',
