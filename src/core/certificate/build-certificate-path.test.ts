@@ -196,6 +196,16 @@ describe('search', () => {
     expect(signer.verdict).toBe('valid');
   });
 
+  test('stops at a path of 10 certificates', async () => {
+    let issuer = italianRoot;
+    for (let level = 1; level <= 9; level++) {
+      issuer = reissue(italianRoot, { subject: { commonName: `CA ${level}` }, issuer });
+    }
+    const signer = await inspectUnder(issuer);
+    expect(signer.reason).toBe('issuer_not_listed');
+    expect(signer.chain).toHaveLength(10);
+  });
+
   test('stops after 100 signature checks', async () => {
     const candidates = Array.from({ length: 100 }, (_, index) =>
       reissue(qualifiedCa, { key: 'spare2', serialNumber: (0x1000 + index).toString(16) }),

@@ -12,6 +12,9 @@ import { LinkVerifier } from './link-verifier';
 import type { Certificate } from './parse-certificate';
 import { isServiceGranted, wasServiceGranted } from './service-status';
 
+/** Real paths hold up to 4 certificates, and the result stores each of them for each signer. */
+const MAX_PATH_LENGTH = 10;
+
 export interface PathRequest {
   certificate: Certificate;
   embeddedCertificates: readonly Certificate[];
@@ -124,7 +127,7 @@ class PathSearch {
   private extendPath(certificates: Certificate[], last: Certificate): void {
     const services = this.findServices(last.issuerKey);
     this.namesListedIssuer ||= services.length > 0;
-    if (hasUnknownCriticalExtension(last)) return;
+    if (certificates.length === MAX_PATH_LENGTH || hasUnknownCriticalExtension(last)) return;
     const intermediateCount = countIntermediates(certificates);
 
     let isIssuerListed = false;

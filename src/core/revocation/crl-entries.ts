@@ -1,6 +1,13 @@
 import { fromHex } from '@exodus/bytes/hex.js';
 
-import { type BerElement, readChildren, readElement, Tag } from '../asn1/ber';
+import {
+  type BerElement,
+  createBerError,
+  readChildren,
+  readElement,
+  readHeader,
+  Tag,
+} from '../asn1/ber';
 import { readOrNull } from '../asn1/read-or-null';
 import { readInteger, readSerialNumber, readTime } from '../asn1/values';
 import { decodeExtension, ExtensionId, readExtensions } from '../certificate/extensions';
@@ -10,7 +17,7 @@ import { ReasonCode, type Revocation } from './source';
 /** About 8,000 entries. */
 const SLICE_SIZE = 2 ** 18;
 
-export type EntrySearchResult = Revocation | 'absent' | 'unreadable';
+type EntrySearchResult = Revocation | 'absent' | 'unreadable';
 
 /**
  * Searches `revokedCertificates` (RFC 5280 §5.1.2.6). A CRL can hold hundreds of thousands of
@@ -42,22 +49,21 @@ function searchSlice(
   const sliceEnd = Math.min(start + SLICE_SIZE, contentEnd);
   let offset = start;
   while (offset < sliceEnd) {
-    const entry = readElement(bytes, offset, contentEnd);
-    const serialField = readElement(bytes, entry.contentStart, entry.contentEnd);
-    if (
-      bytes[serialField.end - 1] === lastOctet &&
-      readSerialNumber(serialField) === serialNumber
-    ) {
-      const revocation = readEntry(entry);
+    const { contentStart, contentEnd: entryEnd } = readHeader(bytes, offset, contentEnd);
+    if (entryEnd === null) throw createBerError(`CRL entry at offset ${offset} is not DER`);
+    const serialEnd = readHeader(bytes, contentStart, entryEnd).contentEnd ?? 0;
+    if (bytes[serialEnd - 1] === lastOctet) {
+      const revocation = readEntry(readElement(bytes, offset, contentEnd), serialNumber);
       if (revocation) return revocation;
     }
-    offset = entry.end;
+    offset = entryEnd;
   }
   return offset;
 }
 
-function readEntry(entry: BerElement): Revocation | null {
-  const [, revocationDate, extensionList] = readChildren(entry);
+function readEntry(entry: BerElement, serialNumber: string): Revocation | null {
+  const [serialField, revocationDate, extensionList] = readChildren(entry);
+  if (readSerialNumber(serialField) !== serialNumber) return null;
   const extensions = extensionList ? readExtensions(extensionList) : [];
   const reasonCode = decodeExtension(extensions, ExtensionId.ReasonCode, (value) =>
     readInteger(value, Tag.Enumerated),
