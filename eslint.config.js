@@ -45,7 +45,16 @@ const layerRules = layers.map((directories, index) => {
 });
 
 module.exports = defineConfig(
-  { ignores: ['**/dist/', '**/.expo/', '**/ios/', '**/android/', 'dev/generated/'] },
+  {
+    ignores: [
+      '**/dist/',
+      '**/.expo/',
+      '**/ios/',
+      '**/android/',
+      'dev/generated/',
+      'dev/preview/public/',
+    ],
+  },
   js.configs.recommended,
   typescript.configs.recommended,
   { files: ['{src,dev}/**/*.{ts,tsx}'], extends: [reactHooks.configs.flat.recommended] },

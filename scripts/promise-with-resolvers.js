@@ -1,0 +1,8 @@
+// The Expo CLI calls Promise.withResolvers, which Node 20 lacks.
+Promise.withResolvers ??= function withResolvers() {
+  const resolvers = {};
+  resolvers.promise = new Promise((resolve, reject) => {
+    Object.assign(resolvers, { resolve, reject });
+  });
+  return resolvers;
+};
