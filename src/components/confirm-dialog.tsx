@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useColors } from '@/theme/colors';
+import { GUTTER } from '@/theme/layout';
+
+import { Button } from './button';
+import { IconTile } from './icon-tile';
+import { StatusMessage } from './status-message';
+
+interface ConfirmDialogProps {
+  title: string;
+  description: string;
+  confirmLabel: string;
+  onConfirm(): void;
+  onCancel(): void;
+}
+
+/** Asks before a deletion. It is shown for as long as it is rendered. */
+export function ConfirmDialog({
+  title,
+  description,
+  confirmLabel,
+  onConfirm,
+  onCancel,
+}: ConfirmDialogProps): ReactElement {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onCancel}
+    >
+      <View
+        style={[
+          styles.scrim,
+          { backgroundColor: colors.scrim },
+          { paddingTop: insets.top + GUTTER, paddingBottom: insets.bottom + GUTTER },
+        ]}
+      >
+        <Pressable accessible={false} style={StyleSheet.absoluteFill} onPress={onCancel} />
+        <View aria-modal style={[styles.dialog, { backgroundColor: colors.surface }]}>
+          <ScrollView>
+            <StatusMessage
+              graphic={<IconTile icon="trash" tone="danger" size={56} isRound />}
+              title={title}
+              description={description}
+            />
+          </ScrollView>
+          <Button label={confirmLabel} variant="destructive" onPress={onConfirm} />
+          <Button label={t('cancel')} variant="plain" onPress={onCancel} />
+        </View>
+      </View>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, justifyContent: 'flex-end', alignItems: 'center', paddingHorizontal: GUTTER },
+  dialog: { flexShrink: 1, width: '100%', maxWidth: 440, gap: 4, padding: 12, borderRadius: 32 },
+});
