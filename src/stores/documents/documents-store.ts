@@ -1,0 +1,192 @@
+import { createStore, type StoreApi } from 'zustand';
+
+import type { TrustList } from '@/core/trust-list/schema';
+import type { Signer } from '@/core/verdict/schema';
+import type { Services } from '@/services/services';
+
+import { createYieldControl, yieldToEventLoop, type TaskQueue } from '../task-queue';
+import { readDocument, removeDocument, verifySource, writeDocument } from './document-files';
+import { loadHistory, saveHistory, sortNewestFirst } from './history-index';
+import { importSource, type ImportRequest } from './import-source';
+import { DOCUMENTS_DIRECTORY, getSourcePath } from './paths';
+import { createHistoryEntry, type HistoryEntry, type StoredDocument } from './schema';
+import { createVerificationKey, isVerdictCurrent } from './verdict-staleness';
+
+/** Stale documents are refreshed in batches, so that Home and the index change once a batch. */
+const REFRESH_BATCH_SIZE = 25;
+
+export interface DocumentsState {
+  status: 'loading' | 'ready' | 'failed';
+  /** Newest first. */
+  entries: HistoryEntry[];
+  /** The document that was last imported or opened. */
+  openedDocument: StoredDocument | null;
+  load(): Promise<void>;
+  /** Resolves with the document's id. */
+  importDocument(request: ImportRequest): Promise<string>;
+  /** Sets `openedDocument`, after verifying it again if its verdict is out of date. */
+  openDocument(id: string): Promise<void>;
+  reverifyDocument(id: string): Promise<{ hasChanged: boolean }>;
+  refreshStaleDocuments(): Promise<void>;
+  deleteDocument(id: string): Promise<void>;
+  clearHistory(): Promise<void>;
+}
+
+function serializeOutcomes(signers: readonly Signer[]): string {
+  return JSON.stringify(signers.map(({ id, reason, provenTime }) => [id, reason, provenTime]));
+}
+
+export function createDocumentsStore(
+  services: Services,
+  queue: TaskQueue,
+  getTrustLists: () => Promise<TrustList[]>,
+): StoreApi<DocumentsState> {
+  const { files, exporter } = services;
+
+  return createStore<DocumentsState>((set, get) => {
+    function findEntry(id: string): HistoryEntry | undefined {
+      return get().entries.find(({ source }) => source.id === id);
+    }
+
+    function getEntry(id: string): HistoryEntry {
+      const entry = findEntry(id);
+      if (!entry) throw new Error(`No document has id ${id}`);
+      return entry;
+    }
+
+    async function createStalenessTest(): Promise<(entry: HistoryEntry) => boolean> {
+      const verificationKey = createVerificationKey(await getTrustLists());
+      return (entry) => !isVerdictCurrent(entry, verificationKey, services.getCurrentTime());
+    }
+
+    async function setEntries(entries: HistoryEntry[]): Promise<void> {
+      set({ entries });
+      await saveHistory(files, entries);
+    }
+
+    /** Puts `documents` in the history, in place of their earlier versions. */
+    async function publishDocuments(documents: StoredDocument[]): Promise<void> {
+      const documentsById = new Map(documents.map((document) => [document.source.id, document]));
+      const { entries, openedDocument } = get();
+      const reopenedDocument = openedDocument && documentsById.get(openedDocument.source.id);
+      if (reopenedDocument) set({ openedDocument: reopenedDocument });
+      const otherEntries = entries.filter(({ source }) => !documentsById.has(source.id));
+      await setEntries(sortNewestFirst([...documents.map(createHistoryEntry), ...otherEntries]));
+    }
+
+    async function verifyAgain(
+      id: string,
+      previous: StoredDocument | null,
+    ): Promise<StoredDocument> {
+      const verified = await verifySource(services, {
+        source: getEntry(id).source,
+        bytes: await files.readBytes(getSourcePath(id)),
+        trustLists: await getTrustLists(),
+        yieldControl: createYieldControl(),
+      });
+      await writeDocument(files, verified, previous);
+      return verified.document;
+    }
+
+    /** The stored document, verified again when its verdict is out of date. */
+    async function readCurrentDocument(id: string): Promise<StoredDocument> {
+      const isStale = await createStalenessTest();
+      const document = await readDocument(files, id);
+      return document && !isStale(createHistoryEntry(document))
+        ? document
+        : verifyAgain(id, document);
+    }
+
+    async function refreshBatch(ids: string[]): Promise<void> {
+      const refreshed: StoredDocument[] = [];
+      for (const id of ids) {
+        await yieldToEventLoop();
+        // A document that fails keeps its "To verify" badge, and reports the error when opened.
+        const document = await queue.run(() => readCurrentDocument(id)).catch(() => null);
+        if (document) refreshed.push(document);
+      }
+      await queue.run(() => {
+        // Between two tasks, a document can be deleted or imported again.
+        const isUnchanged = ({ source }: StoredDocument): boolean =>
+          findEntry(source.id)?.source.importedAt === source.importedAt;
+        return publishDocuments(refreshed.filter(isUnchanged));
+      });
+    }
+
+    async function ensureLoaded(): Promise<void> {
+      if (get().status !== 'ready') set({ entries: await loadHistory(files), status: 'ready' });
+    }
+
+    /** Runs `task` in the queue, and never on a history that was not loaded. */
+    function runTask<Result>(task: () => Promise<Result>): Promise<Result> {
+      return queue.run(() => ensureLoaded().then(task));
+    }
+
+    return {
+      status: 'loading',
+      entries: [],
+      openedDocument: null,
+
+      load: () => queue.run(ensureLoaded).catch(() => set({ status: 'failed' })),
+
+      importDocument: (request) =>
+        runTask(async () => {
+          const document = await importSource(services, request, get().entries, getTrustLists);
+          set({ openedDocument: document });
+          await publishDocuments([document]);
+          return document.source.id;
+        }),
+
+      openDocument: (id) =>
+        runTask(async () => {
+          const entry = getEntry(id);
+          const isStale = await createStalenessTest();
+          if (get().openedDocument?.source.id === id && !isStale(entry)) return;
+          const document = await readCurrentDocument(id);
+          set({ openedDocument: document });
+          if (isStale(entry) || entry.verdict !== document.inspection.verdict) {
+            await publishDocuments([document]);
+          }
+        }),
+
+      reverifyDocument: (id) =>
+        runTask(async () => {
+          await yieldToEventLoop();
+          const previous = await readDocument(files, id);
+          const document = await verifyAgain(id, previous);
+          await publishDocuments([document]);
+          const previousOutcomes = serializeOutcomes(previous?.inspection.signers ?? []);
+          return {
+            hasChanged: previousOutcomes !== serializeOutcomes(document.inspection.signers),
+          };
+        }),
+
+      async refreshStaleDocuments() {
+        const isStale = await createStalenessTest();
+        const staleIds = get()
+          .entries.filter(isStale)
+          .map(({ source }) => source.id);
+        for (let index = 0; index < staleIds.length; index += REFRESH_BATCH_SIZE) {
+          await refreshBatch(staleIds.slice(index, index + REFRESH_BATCH_SIZE));
+        }
+      },
+
+      deleteDocument: (id) =>
+        runTask(async () => {
+          await removeDocument(files, id);
+          if (get().openedDocument?.source.id === id) set({ openedDocument: null });
+          await setEntries(get().entries.filter(({ source }) => source.id !== id));
+          await exporter.removeSharedCopies();
+          await files.removeIncomingCopies();
+        }),
+
+      clearHistory: () =>
+        queue.run(async () => {
+          await files.remove(DOCUMENTS_DIRECTORY);
+          set({ entries: [], openedDocument: null, status: 'ready' });
+          await exporter.removeSharedCopies();
+          await files.removeIncomingCopies();
+        }),
+    };
+  });
+}

@@ -1,0 +1,11 @@
+import type { ZodType } from 'zod';
+
+/** Returns null when `text` is absent, is not JSON or does not match `schema`. */
+export function parseStoredJson<Value>(schema: ZodType<Value>, text: string | null): Value | null {
+  if (text === null) return null;
+  try {
+    return schema.parse(JSON.parse(text));
+  } catch {
+    return null;
+  }
+}
