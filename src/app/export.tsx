@@ -1,0 +1,1 @@
+export { ExportSheet as default } from '@/screens/export/export-sheet';
