@@ -1,0 +1,36 @@
+import { act, configure, screen } from '@testing-library/react-native';
+import { renderRouter } from 'expo-router/testing-library';
+
+import { AppProviders } from '@/app-providers';
+
+import { createSample, type SampleId } from '../samples/create-samples';
+import { createTestDevice, type TestDevice, type TestFile } from './test-device';
+
+// The timeout is in fake time, which renderRouter installs.
+configure({ asyncUtilTimeout: 15_000 });
+
+/** Starts the real routes on `device`, and waits for Home. */
+export async function renderApp(device: TestDevice = createTestDevice()): Promise<TestDevice> {
+  await renderRouter('./src/app', {
+    wrapper: ({ children }) => <AppProviders services={device.services}>{children}</AppProviders>,
+  });
+  await screen.findByTestId('home-screen');
+  return device;
+}
+
+/** Shares a file, or the sample with this id, to the running app. */
+export async function shareToApp(device: TestDevice, file: TestFile | SampleId): Promise<void> {
+  const testFile = typeof file === 'string' ? await createSample(file) : file;
+  await act(async () => device.shareFile(device.offerFile(testFile)));
+}
+
+/** Starts the app, shares a file or sample to it, and waits for the Document screen. */
+export async function openInApp(
+  file: TestFile | SampleId,
+  device?: TestDevice,
+): Promise<TestDevice> {
+  const runningDevice = await renderApp(device);
+  await shareToApp(runningDevice, file);
+  await screen.findAllByRole('tab');
+  return runningDevice;
+}
