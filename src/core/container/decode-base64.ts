@@ -1,11 +1,12 @@
 import type { TaskContext } from '../context';
-import type { NativeCodec } from '../crypto/provider';
 
 const SLICE_SIZE = 2 ** 16;
 const SLICES_PER_YIELD = 16;
 const GROUP_LENGTH = 4;
 const HALF_GROUP = /^[A-Za-z0-9+/]{2}$/;
 const OUTSIDE_ALPHABET = /[^A-Za-z0-9+/]+/g;
+
+type Decode = (text: string) => Uint8Array;
 
 interface DecodedSlice {
   bytes: Uint8Array;
@@ -25,19 +26,19 @@ function findTextEnd(text: string): number {
  * Decodes up to the last line end, unless that splits a group. Removing line ends first would
  * double the time, and lines nearly always hold whole groups.
  */
-function decodeWholeLines(text: string, codec: NativeCodec): DecodedSlice | null {
+function decodeWholeLines(text: string, decode: Decode): DecodedSlice | null {
   const end = text.lastIndexOf('\n', text.length - GROUP_LENGTH) + 1 || text.length - GROUP_LENGTH;
   if (!HALF_GROUP.test(text.slice(end, end + 2))) return null;
   // With half a group more, the result has 3n + 1 bytes exactly when the earlier groups are whole.
-  const bytes = codec.decodeBase64(text.slice(0, end + 2));
+  const bytes = decode(text.slice(0, end + 2));
   if (bytes.length % 3 !== 1) return null;
   return { bytes: bytes.subarray(0, -1), unreadLength: text.length - end, remainder: '' };
 }
 
-function decodeWholeGroups(text: string, codec: NativeCodec): DecodedSlice {
+function decodeWholeGroups(text: string, decode: Decode): DecodedSlice {
   const characters = text.replace(OUTSIDE_ALPHABET, '');
   const end = characters.length - (characters.length % GROUP_LENGTH);
-  const bytes = codec.decodeBase64(characters.slice(0, end));
+  const bytes = decode(characters.slice(0, end));
   return { bytes, unreadLength: 0, remainder: characters.slice(end) };
 }
 
@@ -50,15 +51,16 @@ export async function decodeBase64(
   let outputLength = 0;
   let offset = 0;
   let remainder = '';
+  const decode: Decode = (text) => crypto.decodeBase64(text, output.subarray(outputLength));
   for (let sliceCount = 1; ; sliceCount++) {
     const text = remainder + crypto.decodeLatin1(input.subarray(offset, offset + SLICE_SIZE));
     const textEnd = findTextEnd(text);
     if (textEnd >= 0 || offset + SLICE_SIZE >= input.length) {
-      const bytes = crypto.decodeBase64(textEnd >= 0 ? text.slice(0, textEnd) : text);
+      const bytes = decode(textEnd >= 0 ? text.slice(0, textEnd) : text);
       output.set(bytes, outputLength);
       return output.subarray(0, outputLength + bytes.length);
     }
-    const slice = decodeWholeLines(text, crypto) ?? decodeWholeGroups(text, crypto);
+    const slice = decodeWholeLines(text, decode) ?? decodeWholeGroups(text, decode);
     output.set(slice.bytes, outputLength);
     outputLength += slice.bytes.length;
     offset += SLICE_SIZE - slice.unreadLength;

@@ -36,8 +36,11 @@ export type SignatureOutcome = 'verified' | 'mismatch' | 'unsupported';
 /** For megabytes of input: on Hermes, @exodus/bytes converts byte by byte in JavaScript. */
 export interface NativeCodec {
   decodeLatin1(bytes: Uint8Array): string;
-  /** Takes unpadded text, and skips every character that is outside the base64 alphabet. */
-  decodeBase64(text: string): Uint8Array;
+  /**
+   * Takes unpadded text, and skips every character that is outside the base64 alphabet. To save an
+   * allocation, it can write the result to the start of `scratch` and return that view.
+   */
+  decodeBase64(text: string, scratch?: Uint8Array): Uint8Array;
 }
 
 /** The primitives that are too slow in JavaScript without a JIT. */
