@@ -2,8 +2,11 @@
 export type Change =
   | { type: 'form_values'; fieldName: string }
   | { type: 'annotations' }
-  /** Never permitted. `detail` names the place, for debugging. */
+  /** Never permitted. `detail` names what changed, for debugging. */
   | { type: 'content'; detail: string };
+
+/** In the catalog and the page tree. iText writes its version as `/ITXT`. */
+export const METADATA_KEYS = ['Metadata', 'PieceInfo', 'LastModified', 'ITXT'];
 
 export const ANNOTATION_CHANGE: Change = { type: 'annotations' };
 

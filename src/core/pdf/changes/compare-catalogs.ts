@@ -1,11 +1,11 @@
 import { getForm } from '../structure/form';
 import { toArray, toNumber } from '../syntax/objects';
-import { type Change, createContentChange } from './change';
+import { type Change, createContentChange, METADATA_KEYS } from './change';
 import type { ValueComparator } from './value-comparator';
 
 const HARMLESS_CATALOG_KEYS = [
   ...['DSS', 'Perms', 'Legal', 'Extensions', 'Version'],
-  ...['Metadata', 'PieceInfo', 'ITXT'],
+  ...METADATA_KEYS,
   ...['StructTreeRoot', 'MarkInfo', 'Lang'],
 ];
 const IGNORED_CATALOG_KEYS = new Set(['Pages', 'AcroForm', ...HARMLESS_CATALOG_KEYS]);

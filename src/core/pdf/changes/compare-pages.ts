@@ -1,12 +1,12 @@
 import type { PageTreeNode } from '../structure/page-tree';
 import type { Revision } from '../structure/revision';
 import type { PdfDictionary, PdfValue } from '../syntax/objects';
-import { type Change, createContentChange } from './change';
+import { type Change, createContentChange, METADATA_KEYS } from './change';
 import type { ValueComparator } from './value-comparator';
 
 /** Signing tools copy these from the page tree into the page that they change. */
 const INHERITABLE_KEYS = ['Resources', 'MediaBox', 'CropBox', 'Rotate'];
-const METADATA_KEYS = ['Metadata', 'PieceInfo', 'LastModified', 'ITXT'];
+
 const TAGGING_KEYS = ['StructParents', 'Tabs'];
 const IGNORED_PAGE_KEYS = new Set([
   'Annots',
@@ -14,7 +14,7 @@ const IGNORED_PAGE_KEYS = new Set([
   ...METADATA_KEYS,
   ...TAGGING_KEYS,
 ]);
-const IGNORED_BRANCH_KEYS = new Set(['Kids']);
+const IGNORED_BRANCH_KEYS = new Set(['Kids', ...METADATA_KEYS]);
 
 /** Compares two nodes at the same position of the page tree, without their annotations. */
 export function comparePageTreeNodes(

@@ -14,6 +14,9 @@ import { type FormResources, listAddedResourceNames, readFormResources } from '.
 /** Everything under these keys is painted. */
 const PAINTED_KEYS = new Set(['Resources', 'Contents', 'Group', 'AP', 'MK', 'OC', 'OCProperties']);
 
+/** Outlines and actions link to tagging, which signing tools extend. */
+const TAGGING_LINK_KEYS = new Set(['SE', 'SD']);
+
 interface Pair {
   earlier: PdfValue;
   later: PdfValue;
@@ -94,6 +97,7 @@ export class ValueComparator {
 
     const addPair = (earlier: PdfValue = null, later: PdfValue = null, key = ''): void => {
       if (earlier === later && typeof earlier !== 'object') return;
+      if (!isPainted && TAGGING_LINK_KEYS.has(key)) return;
       pending.push({ earlier, later, isPainted: isPainted || PAINTED_KEYS.has(key) });
     };
     const { budget } = this.later.file;

@@ -3,9 +3,10 @@ import type { TaskContext } from '../../context';
 import { checkSignerCount } from '../../signer-limit';
 import { catchUnreadable } from '../budget';
 import { listInteractiveObjects } from '../structure/form';
-import { openIndexedRevision, openRevision } from '../structure/open-revision';
+import { openIndexedRevision } from '../structure/open-revision';
 import { listPageTreeNodes, type PageTreeNode } from '../structure/page-tree';
 import type { PdfFile } from '../structure/pdf-file';
+import { rebuildRevision } from '../structure/rebuild-revision';
 import { Revision } from '../structure/revision';
 import { PdfReference, type PdfValue, toDictionary } from '../syntax/objects';
 
@@ -24,6 +25,39 @@ export interface FoundSignatures {
   lastRevision: Revision | null;
 }
 
+/** Holds each signature once, however many fields and revisions have it or a copy of it. */
+class SignatureSet {
+  private readonly signatures = new Map<string, PdfSignature>();
+  private readonly dictionaries = new Set<PdfSignature['dictionary']>();
+
+  get isEmpty(): boolean {
+    return this.signatures.size === 0;
+  }
+
+  add(signature: PdfSignature): void {
+    if (this.dictionaries.has(signature.dictionary)) return;
+    this.dictionaries.add(signature.dictionary);
+    const identity = getIdentity(signature);
+    if (!this.signatures.has(identity)) this.signatures.set(identity, signature);
+    // Each signer can have a document timestamp.
+    checkSignerCount(this.signatures.size / 2);
+  }
+
+  /** Returns whether the form of `revision` could be read. */
+  addSignedFields(revision: Revision, pages: PageTreeNode[] = []): boolean {
+    const signatures = readOrNull(() => revision.getCatalog() && listSignedFields(revision, pages));
+    for (const signature of signatures ?? []) this.add(signature);
+    return signatures !== null && !revision.hasBrokenEntry;
+  }
+
+  listInSigningOrder(): PdfSignature[] {
+    const getOffset = ({ contents }: PdfSignature): number => contents?.start ?? 0;
+    return [...this.signatures.values()].sort(
+      (first, second) => getOffset(first) - getOffset(second),
+    );
+  }
+}
+
 /**
  * Finds the signatures of every revision, since a later one can remove a field. When the form
  * shows none or is damaged, the bytes of the file are searched too.
@@ -32,56 +66,45 @@ export async function findSignatures(
   file: PdfFile,
   context: TaskContext,
 ): Promise<FoundSignatures> {
-  const signatures = new Map<string, PdfSignature>();
-  const knownDictionaries = new Set<PdfSignature['dictionary']>();
-  const addSignature = (signature: PdfSignature): void => {
-    if (knownDictionaries.has(signature.dictionary)) return;
-    knownDictionaries.add(signature.dictionary);
-    // A later revision can hold a copy of a signature dictionary. The original comes first.
-    const key = getIdentity(signature);
-    if (!signatures.has(key)) signatures.set(key, signature);
-    // Each signer can have a document timestamp.
-    checkSignerCount(signatures.size / 2);
-  };
-  const addSignedFields = async (revision: Revision, pages: PageTreeNode[]): Promise<boolean> => {
-    const signedFields = readOrNull(() => listSignedFields(revision, pages));
-    signedFields?.forEach(addSignature);
+  const found = new SignatureSet();
+  let lastRevision = openIndexedRevision(file, file.bytes.length);
+  let isFormReadable =
+    lastRevision !== null && (await addRevisionHistory(found, lastRevision, context));
+
+  const offsets =
+    isFormReadable && !found.isEmpty ? [] : await findByteRangeOffsets(file.bytes, context);
+  const indexedEnd = Math.max(...(lastRevision?.sections.map(({ end }) => end) ?? [Infinity]));
+  if (offsets.length > 0 && !lastRevision) {
+    lastRevision = readOrNull(() => rebuildRevision(file, file.bytes.length));
+    isFormReadable = lastRevision !== null && found.addSignedFields(lastRevision);
+  }
+  for (const offset of offsets) {
+    const signature = readSignatureNear(file, lastRevision, offset);
+    if (!signature || readOrNull(() => isUsageRightsSignature(signature))) continue;
+    // Where the form is known, a dictionary that signs no prefix of the file belongs to an
+    // attachment, or is left over from a document whose pages were copied.
+    const isFormKnown = (isFormReadable && offset < indexedEnd) || !found.isEmpty;
+    if (!isFormKnown || getSignedLength(signature) !== null) found.add(signature);
+  }
+  return { signatures: found.listInSigningOrder(), lastRevision };
+}
+
+/** Adds the oldest revision first, so that an original signature precedes its copies. */
+async function addRevisionHistory(
+  found: SignatureSet,
+  lastRevision: Revision,
+  context: TaskContext,
+): Promise<boolean> {
+  const { file, length, sections } = lastRevision;
+  for (let index = sections.length - 1; index > 0; index--) {
+    found.addSignedFields(new Revision(file, length, sections.slice(index)));
     if (file.budget.isYieldDue()) await context.yieldControl?.();
-    return signedFields !== null;
-  };
-
-  const { length } = file.bytes;
-  let lastRevision = openIndexedRevision(file, length);
-  let isFormReadable = false;
-  if (lastRevision) {
-    const { sections } = lastRevision;
-    for (let index = sections.length - 1; index > 0; index--) {
-      await addSignedFields(new Revision(file, length, sections.slice(index)), []);
-    }
-    // Some tools list a signature widget only on its page.
-    const hasHistory = signatures.size > 0 || sections.length > 1;
-    const pages = hasHistory ? await catchUnreadable(listPageTreeNodes(lastRevision, context)) : [];
-    isFormReadable =
-      (await addSignedFields(lastRevision, pages ?? [])) && !lastRevision.hasBrokenEntry;
   }
-
-  if (!isFormReadable || signatures.size === 0) {
-    const offsets = await findByteRangeOffsets(file.bytes, context);
-    if (offsets.length > 0 && !lastRevision) {
-      lastRevision = readOrNull(() => openRevision(file, length));
-      if (lastRevision?.getCatalog()) isFormReadable = await addSignedFields(lastRevision, []);
-    }
-    for (const offset of offsets) {
-      const signature = readSignatureNear(file, lastRevision, offset);
-      if (!signature || readOrNull(() => isUsageRightsSignature(signature))) continue;
-      // In a readable file, a dictionary that signs no prefix belongs to an attachment or is left
-      // over from a document whose pages were copied.
-      const isOrphan =
-        getSignedLength(signature) === null && (isFormReadable || signatures.size > 0);
-      if (!isOrphan) addSignature(signature);
-    }
-  }
-  return { signatures: [...signatures.values()].sort(compareSigningOrder), lastRevision };
+  // Some tools list a signature widget only on its page. The byte search finds a first signature.
+  const pages = found.isEmpty
+    ? []
+    : await catchUnreadable(listPageTreeNodes(lastRevision, context));
+  return found.addSignedFields(lastRevision, pages ?? []);
 }
 
 function listSignedFields(revision: Revision, pages: PageTreeNode[]): PdfSignature[] {
@@ -109,8 +132,4 @@ function getIdentity({ byteRange, contents, revision }: PdfSignature): string {
   const { crypto } = revision.file;
   const stored = contents?.source.subarray(contents.start, contents.end) ?? new Uint8Array();
   return `${byteRange.join()} ${crypto.decodeLatin1(stored).toLowerCase()}`;
-}
-
-function compareSigningOrder(first: PdfSignature, second: PdfSignature): number {
-  return (first.contents?.start ?? 0) - (second.contents?.start ?? 0);
 }

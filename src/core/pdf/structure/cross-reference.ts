@@ -45,7 +45,7 @@ export function readSection(source: SectionSource, offset: number): CrossReferen
   return {
     ...table,
     end: Math.max(table.end, stream.end),
-isAmbiguous: table.isAmbiguous || stream.isAmbiguous || hasConflict(table, stream),
+    isAmbiguous: table.isAmbiguous || stream.isAmbiguous || hasConflict(table, stream),
     listObjectNumbers: () => [...table.listObjectNumbers(), ...stream.listObjectNumbers()],
     getEntry: (objectNumber) => table.getEntry(objectNumber) ?? stream.getEntry(objectNumber),
   };
@@ -53,7 +53,9 @@ isAmbiguous: table.isAmbiguous || stream.isAmbiguous || hasConflict(table, strea
 
 /** iText lists the uncompressed objects of a hybrid file in both parts, with the same entries. */
 function hasConflict(table: CrossReferenceSection, stream: CrossReferenceSection): boolean {
-  return table.listObjectNumbers().some((objectNumber) => { const entry = stream.getEntry(objectNumber); return entry && JSON.stringify(entry) !== JSON.stringify(table.getEntry(objectNumber));
+  return table.listObjectNumbers().some((objectNumber) => {
+    const entry = stream.getEntry(objectNumber);
+    return entry && JSON.stringify(entry) !== JSON.stringify(table.getEntry(objectNumber));
   });
 }
 
