@@ -25,6 +25,7 @@ async function startPreview(args: string[]): Promise<void> {
   const officialDirectory = process.env.TRUST_LIST_DIRECTORY;
   const listServer = await startTrustListServer({ port: LIST_SERVER_PORT, officialDirectory });
   try {
+    console.log('Open the address below in Chromium, at phone size.');
     const expoArgs = args.filter((argument) => argument !== TEST_LISTS_ONLY_FLAG);
     await runExpo(['start', '--web', '--localhost', ...expoArgs], {
       cwd: PREVIEW_DIRECTORY,

@@ -1,4 +1,4 @@
-import { act, configure, screen } from '@testing-library/react-native';
+import { act, configure, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 
 import { AppProviders } from '@/app-providers';
@@ -33,4 +33,8 @@ export async function openInApp(
   await shareToApp(runningDevice, file);
   await screen.findAllByRole('tab');
   return runningDevice;
+}
+
+export async function pressButton(name: string | RegExp): Promise<void> {
+  await fireEvent.press(await screen.findByRole('button', { name }));
 }

@@ -7,13 +7,13 @@ import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/R
 import { AppText } from '@/components/app-text';
 import { getContentIcon } from '@/components/content-icon';
 import { FileName } from '@/components/file-name';
-import { Icon } from '@/components/icon';
 import { IconTile } from '@/components/icon-tile';
 import { VerdictBadge, type DisplayedVerdict } from '@/components/verdict-badge';
 import type { DocumentSource, HistoryEntry } from '@/stores/documents/schema';
 import { useColors } from '@/theme/colors';
-import { GUTTER, PRESSED_OPACITY, useLayoutTraits } from '@/theme/layout';
+import { useLayoutTraits } from '@/theme/layout';
 
+import { DeleteAction } from './delete-action';
 import type { HistorySection } from './history-items';
 import { useRowTexts } from './use-row-texts';
 
@@ -56,7 +56,9 @@ export const HistoryRow = memo(function HistoryRow({
       overshootRight={false}
       onSwipeableOpenStartDrag={() => (isSwiped.current = true)}
       onSwipeableClose={() => (isSwiped.current = false)}
-      renderRightActions={() => <DeleteAction onPress={requestDeletion} />}
+      renderRightActions={(progress) => (
+        <DeleteAction progress={progress} onPress={requestDeletion} />
+      )}
     >
       <Pressable
         role="button"
@@ -105,47 +107,16 @@ function OpenedTime({ text }: { text: string }): ReactElement {
   );
 }
 
-/** Hidden from screen readers, which have the row's own delete action. */
-function DeleteAction({ onPress }: { onPress(): void }): ReactElement {
-  const { t } = useTranslation('home');
-  const colors = useColors();
-  return (
-    <Pressable
-      aria-hidden
-      tabIndex={-1}
-      onPress={onPress}
-      style={({ pressed }) => [
-        styles.deleteAction,
-        { backgroundColor: colors.danger },
-        pressed && { opacity: PRESSED_OPACITY },
-      ]}
-    >
-      <Icon name="trash" color="onAccent" />
-      <AppText variant="badge" color="onAccent">
-        {t('delete.action')}
-      </AppText>
-    </Pressable>
-  );
-}
-
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: 12,
-    paddingLeft: GUTTER - 2,
-    paddingRight: GUTTER - 2,
+    paddingHorizontal: 14,
     paddingVertical: 12,
   },
   texts: { flex: 1, gap: 2 },
   line: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   stack: { alignItems: 'flex-start', gap: 4 },
   mainText: { flex: 1 },
-  deleteAction: {
-    minWidth: 88,
-    paddingHorizontal: 12,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 4,
-  },
 });

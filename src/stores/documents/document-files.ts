@@ -4,7 +4,7 @@ import type { FileStore } from '@/services/file-store';
 import type { Services } from '@/services/services';
 
 import { parseStoredJson } from '../parse-stored-json';
-import { getContentPath, getDocumentDirectory, getRecordPath, getSourcePath } from './paths';
+import { getContentPath, getRecordPath, getSourcePath } from './paths';
 import { storedDocumentSchema, type DocumentSource, type StoredDocument } from './schema';
 import { createVerificationKey } from './verdict-staleness';
 
@@ -49,10 +49,4 @@ export async function writeDocument(
       getContentPath(previousDocument) === contentPath);
   if (!isContentStored) await files.writeFile(contentPath, content);
   await files.writeFile(getRecordPath(document.source.id), JSON.stringify(document));
-}
-
-/** Removes the record first, so that an interrupted removal is completed at the next launch. */
-export async function removeDocument(files: FileStore, id: string): Promise<void> {
-  await files.remove(getRecordPath(id));
-  await files.remove(getDocumentDirectory(id));
 }

@@ -5,10 +5,10 @@ import type { Signer } from '@/core/verdict/schema';
 import type { Services } from '@/services/services';
 
 import { createYieldControl, yieldToEventLoop, type TaskQueue } from '../task-queue';
-import { readDocument, removeDocument, verifySource, writeDocument } from './document-files';
+import { readDocument, verifySource, writeDocument } from './document-files';
 import { loadHistory, saveHistory, sortNewestFirst } from './history-index';
 import { importSource, type ImportRequest } from './import-source';
-import { DOCUMENTS_DIRECTORY, getSourcePath } from './paths';
+import { DOCUMENTS_DIRECTORY, getDocumentDirectory, getRecordPath, getSourcePath } from './paths';
 import { createHistoryEntry, type HistoryEntry, type StoredDocument } from './schema';
 import { createVerificationKey, isVerdictCurrent } from './verdict-staleness';
 
@@ -173,9 +173,11 @@ export function createDocumentsStore(
 
       deleteDocument: (id) =>
         runTask(async () => {
-          await removeDocument(files, id);
+          // Without its record and its index entry, the next launch removes whatever remains.
+          await files.remove(getRecordPath(id));
           if (get().openedDocument?.source.id === id) set({ openedDocument: null });
           await setEntries(get().entries.filter(({ source }) => source.id !== id));
+          await files.remove(getDocumentDirectory(id));
           await exporter.removeSharedCopies();
           await files.removeIncomingCopies();
         }),

@@ -60,6 +60,7 @@ async function recoverEntry(files: FileStore, id: string): Promise<HistoryEntry 
       verdict: 'unsigned',
       verdictExpiresAt: null,
       innerMime: '',
+      innerSha256: '',
       signerNames: [],
       invoice: null,
     }

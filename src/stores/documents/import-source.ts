@@ -1,5 +1,4 @@
-import { toHex } from '@exodus/bytes/hex.js';
-
+import { areBytesEqual } from '@/core/bytes';
 import { computeDigest } from '@/core/crypto/compute-digest';
 import { sanitizeText } from '@/core/text/sanitize-text';
 import type { TrustList } from '@/core/trust-list/schema';
@@ -29,7 +28,7 @@ export async function importSource(
   entries: readonly HistoryEntry[],
   getTrustLists: () => Promise<TrustList[]>,
 ): Promise<StoredDocument> {
-  const { files, crypto } = services;
+  const { files } = services;
   const yieldTimeSlice = createYieldControl();
   async function yieldControl(): Promise<void> {
     await yieldTimeSlice();
@@ -43,21 +42,43 @@ export async function importSource(
     const fileName = sanitizeText(await files.copyIncomingFile(file, getSourcePath(newId)));
     onProgress('verifying', fileName);
     const bytes = await files.readBytes(getSourcePath(newId));
-    const sourceSha256 = toHex(await computeDigest('sha256', [bytes], { crypto, yieldControl }));
-    const id =
-      entries.find(({ source }) => source.sourceSha256 === sourceSha256)?.source.id ?? newId;
     const importedAt = services.getCurrentTime().toISOString();
-    const source = { id, fileName, sourceSize: bytes.length, sourceSha256, importedAt };
-
+    const source = { id: newId, fileName, sourceSize: bytes.length, importedAt };
     const trustLists = await getTrustLists();
     const verified = await verifySource(services, { source, bytes, trustLists, yieldControl });
+
     onProgress('saving', fileName);
+    const id = (await findDuplicateId(services, verified.document, bytes, entries)) ?? newId;
+    const document = { ...verified.document, source: { ...source, id } };
     await yieldControl();
-    await writeDocument(files, verified, await readDocument(files, id));
+    await writeDocument(files, { ...verified, document }, await readDocument(files, id));
     storedId = id;
-    return verified.document;
+    return document;
   } finally {
     // Should this fail, the next launch removes the directory, since it has no record.
     if (storedId !== newId) await files.remove(getDocumentDirectory(newId)).catch(() => undefined);
   }
+}
+
+/** Only a file with the same size and content can be the same file, so no other is hashed. */
+async function findDuplicateId(
+  { files, crypto }: Services,
+  { inspection }: StoredDocument,
+  bytes: Uint8Array,
+  entries: readonly HistoryEntry[],
+): Promise<string | null> {
+  const candidates = entries.filter(
+    ({ source, innerSha256 }) =>
+      source.sourceSize === bytes.length && innerSha256 === inspection.innerSha256,
+  );
+  if (candidates.length === 0) return null;
+  const context = { crypto, yieldControl: createYieldControl() };
+  const digest = await computeDigest('sha256', [bytes], context);
+  for (const { source } of candidates) {
+    // A stored copy that cannot be read is no duplicate: the new file replaces nothing.
+    const storedBytes = await files.readBytes(getSourcePath(source.id)).catch(() => null);
+    const storedDigest = storedBytes && (await computeDigest('sha256', [storedBytes], context));
+    if (storedDigest && areBytesEqual(digest, storedDigest)) return source.id;
+  }
+  return null;
 }

@@ -9,7 +9,6 @@ const sourceSchema = z.object({
   id: z.string(),
   fileName: z.string(),
   sourceSize: z.int(),
-  sourceSha256: z.string(),
   /** When the file was last opened from outside the app. */
   importedAt: z.iso.datetime(),
 });
@@ -32,6 +31,7 @@ const historyEntrySchema = z.object({
   verdict: verdictSchema,
   verdictExpiresAt: z.iso.datetime().nullable(),
   innerMime: z.string(),
+  innerSha256: z.string(),
   signerNames: z.array(z.string()),
   invoice: invoiceSummarySchema.nullable(),
 });
@@ -44,7 +44,8 @@ export const historyIndexSchema = z.object({
 });
 
 export function createHistoryEntry(document: StoredDocument): HistoryEntry {
-  const { verdict, verdictExpiresAt, innerMime, invoice, signers } = document.inspection;
+  const { verdict, verdictExpiresAt, innerMime, innerSha256, invoice, signers } =
+    document.inspection;
   const signerNames = signers.flatMap(({ chain }) => chain[0]?.subject.displayName ?? []);
   return {
     source: document.source,
@@ -52,6 +53,7 @@ export function createHistoryEntry(document: StoredDocument): HistoryEntry {
     verdict,
     verdictExpiresAt,
     innerMime,
+    innerSha256,
     signerNames: [...new Set(signerNames)],
     invoice,
   };
