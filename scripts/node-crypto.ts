@@ -6,7 +6,7 @@ function viewAsBuffer({ buffer, byteOffset, length }: Uint8Array): Buffer {
   return Buffer.from(buffer, byteOffset, length);
 }
 
-export const nodeCrypto = createCryptoProvider(
+export const nodeCrypto = createCryptoProvider<crypto.KeyObject>(
   {
     constants: crypto.constants,
     createHash: crypto.createHash,
