@@ -6,6 +6,8 @@ import { PRESSED_OPACITY, TOUCH_TARGET_SIZE } from '@/theme/layout';
 
 import { Icon, type IconName } from './icon';
 
+const DISABLED_OPACITY = 0.3;
+
 interface IconButtonProps {
   icon: IconName;
   /** What a screen reader announces. */
@@ -14,6 +16,7 @@ interface IconButtonProps {
   color?: ColorName;
   /** Omits the round background, for use inside a card or a field. */
   isPlain?: boolean;
+  isDisabled?: boolean;
 }
 
 export function IconButton({
@@ -22,17 +25,20 @@ export function IconButton({
   onPress,
   color,
   isPlain,
+  isDisabled,
 }: IconButtonProps): ReactElement {
   const colors = useColors();
   return (
     <Pressable
       role="button"
       aria-label={label}
+      disabled={isDisabled}
       onPress={onPress}
       style={({ pressed }) => [
         styles.button,
         !isPlain && { backgroundColor: colors.surface },
         pressed && { opacity: PRESSED_OPACITY },
+        isDisabled && { opacity: DISABLED_OPACITY },
       ]}
     >
       <Icon name={icon} size={isPlain ? 20 : 22} color={color} />

@@ -9,6 +9,7 @@ export const PRESSED_OPACITY = 0.6;
 
 const LARGE_FONT_SCALE = 1.35;
 const NARROW_WIDTH = 350;
+const SHORT_HEIGHT = 500;
 
 /** The centred column that holds a screen's content, with its gutters. */
 export const columnStyle: ViewStyle = {
@@ -23,10 +24,16 @@ export interface LayoutTraits {
   hasLargeText: boolean;
   /** Side-by-side parts then stack. True for large text and for narrow phones. */
   isCompact: boolean;
+  /** True for a phone in landscape. */
+  isShort: boolean;
 }
 
 export function useLayoutTraits(): LayoutTraits {
-  const { width, fontScale } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const hasLargeText = fontScale >= LARGE_FONT_SCALE;
-  return { hasLargeText, isCompact: hasLargeText || width < NARROW_WIDTH };
+  return {
+    hasLargeText,
+    isCompact: hasLargeText || width < NARROW_WIDTH,
+    isShort: height < SHORT_HEIGHT,
+  };
 }

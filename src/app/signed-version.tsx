@@ -1,0 +1,1 @@
+export { SignedVersionScreen as default } from '@/screens/document/signed-version-screen';

@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/app-text';
+import { IconButton } from '@/components/icon-button';
+import { useColors } from '@/theme/colors';
+import { BUTTON_HEIGHT } from '@/theme/layout';
+
+interface PageControlsProps {
+  /** Starts at 1. */
+  pageNumber: number;
+  pageCount: number;
+  /** Adds the buttons for the previous and the next page. */
+  onSelectPage?(pageNumber: number): void;
+}
+
+export function PageControls({
+  pageNumber,
+  pageCount,
+  onSelectPage,
+}: PageControlsProps): ReactElement {
+  const { t } = useTranslation('document');
+  const colors = useColors();
+  return (
+    <View
+      style={[
+        styles.pill,
+        onSelectPage && styles.pillWithButtons,
+        { backgroundColor: colors.fill },
+      ]}
+    >
+      {onSelectPage && (
+        <IconButton
+          icon="chevron-back"
+          label={t('pages.previous')}
+          isDisabled={pageNumber === 1}
+          onPress={() => onSelectPage(pageNumber - 1)}
+          isPlain
+        />
+      )}
+      <AppText
+        aria-label={t('pages.position', { pageNumber, pageCount })}
+        aria-live="polite"
+        variant="bodyStrong"
+        color="textSecondary"
+        maxFontSizeMultiplier={1.3}
+        isTabular
+      >
+        {`${pageNumber} / ${pageCount}`}
+      </AppText>
+      {onSelectPage && (
+        <IconButton
+          icon="chevron-forward"
+          label={t('pages.next')}
+          isDisabled={pageNumber === pageCount}
+          onPress={() => onSelectPage(pageNumber + 1)}
+          isPlain
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: BUTTON_HEIGHT,
+    paddingHorizontal: 16,
+    borderRadius: BUTTON_HEIGHT / 2,
+  },
+  pillWithButtons: { paddingHorizontal: 2 },
+});

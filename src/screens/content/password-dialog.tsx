@@ -1,0 +1,135 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, TextInput, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText, MAX_FONT_SCALE } from '@/components/app-text';
+import { Button } from '@/components/button';
+import { IconButton } from '@/components/icon-button';
+import { Notice } from '@/components/notice';
+import { useColors } from '@/theme/colors';
+import { BUTTON_HEIGHT, GUTTER } from '@/theme/layout';
+import { textStyles } from '@/theme/typography';
+
+interface PasswordDialogProps {
+  /** The last password that did not open the PDF. */
+  rejectedPassword: string | null;
+  isChecking: boolean;
+  onSubmit(password: string): void;
+  onCancel(): void;
+}
+
+/** A dialog, because on a small phone the keyboard covers nearly all of the content area. */
+export function PasswordDialog({
+  rejectedPassword,
+  isChecking,
+  onSubmit,
+  onCancel,
+}: PasswordDialogProps): ReactElement {
+  const { t } = useTranslation(['document', 'common']);
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const [password, setPassword] = useState('');
+  const [isVisible, setIsVisible] = useState(false);
+  const isWrong = password === rejectedPassword;
+
+  function submitPassword(): void {
+    if (password !== '' && !isChecking) onSubmit(password);
+  }
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onCancel}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.scrim, { backgroundColor: colors.scrim, paddingTop: insets.top }]}
+      >
+        <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+          <View aria-modal style={[styles.dialog, { backgroundColor: colors.surface }]}>
+            <AppText role="heading" variant="name">
+              {t('pdf.password.label')}
+            </AppText>
+            <View
+              style={[
+                styles.field,
+                {
+                  backgroundColor: colors.fill,
+                  borderColor: colors[isWrong ? 'danger' : 'accent'],
+                },
+              ]}
+            >
+              <TextInput
+                aria-label={t('pdf.password.label')}
+                value={password}
+                onChangeText={setPassword}
+                onSubmitEditing={submitPassword}
+                submitBehavior="submit"
+                secureTextEntry={!isVisible}
+                autoFocus
+                autoCapitalize="none"
+                autoComplete="off"
+                autoCorrect={false}
+                returnKeyType="go"
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
+                style={[styles.input, { color: colors.text }]}
+              />
+              <IconButton
+                icon={isVisible ? 'eye-off-outline' : 'eye-outline'}
+                color="textSecondary"
+                label={t(isVisible ? 'pdf.password.hide' : 'pdf.password.show')}
+                onPress={() => setIsVisible(!isVisible)}
+                isPlain
+              />
+            </View>
+            {isWrong && (
+              <Notice tone="danger" icon="alert-circle" title={t('pdf.password.wrong')} />
+            )}
+            <View style={styles.actions}>
+              <View style={styles.action}>
+                <Button label={t('common:cancel')} variant="secondary" onPress={onCancel} />
+              </View>
+              <View style={styles.action}>
+                <Button
+                  label={t('pdf.password.submit')}
+                  isBusy={isChecking}
+                  isDisabled={password === ''}
+                  onPress={submitPassword}
+                />
+              </View>
+            </View>
+          </View>
+        </ScrollView>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1 },
+  content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: GUTTER },
+  dialog: { width: '100%', maxWidth: 440, gap: 12, padding: 20, borderRadius: 32 },
+  field: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: 14,
+    borderRadius: 14,
+    borderWidth: 1.5,
+  },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: BUTTON_HEIGHT,
+    fontFamily: textStyles.paragraph.fontFamily,
+    fontSize: 16,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, marginTop: 4 },
+  action: { flexGrow: 1, minWidth: '45%' },
+});

@@ -1,0 +1,106 @@
+import { memo, useCallback, type ReactElement } from 'react';
+import { FlatList, StyleSheet, Text, View } from 'react-native';
+
+import { AppText } from '@/components/app-text';
+import type { XmlLine, XmlTokenType } from '@/core/xml/indent-xml';
+import { useServices } from '@/services/services-context';
+import { readXmlLines } from '@/stores/documents/read-content';
+import { useAsync } from '@/stores/use-async';
+import { useColors, type ColorName } from '@/theme/colors';
+import { CARD_RADIUS, columnStyle, GUTTER, useLayoutTraits } from '@/theme/layout';
+
+import { ViewerFooter } from './viewer-footer';
+import type { ViewerProps } from './viewer-props';
+import { ReadStatus } from './viewer-status';
+
+const INITIAL_LINE_COUNT = 50;
+const WINDOW_SCREEN_COUNT = 7;
+const INDENT_WIDTH = 12;
+const COMPACT_INDENT_WIDTH = 8;
+/** Deeper lines are indented no further, so that their text keeps most of the width. */
+const MAX_INDENT_DEPTH = 10;
+
+const tokenColors: Record<XmlTokenType, ColorName> = {
+  tag: 'accent',
+  attribute_name: 'textSecondary',
+  attribute_value: 'text',
+  text: 'text',
+  comment: 'textSecondary',
+  instruction: 'textSecondary',
+};
+
+export function XmlViewer({ path, header, onExport }: ViewerProps): ReactElement {
+  const { files } = useServices();
+  const state = useAsync(useCallback(() => readXmlLines(files, path), [files, path]));
+  if (state.status !== 'ready') {
+    return <ReadStatus state={state} header={header} onExport={onExport} />;
+  }
+
+  const lines = state.value;
+  return (
+    <View style={styles.container}>
+      <FlatList
+        data={lines}
+        renderItem={({ item, index }) => (
+          <XmlRow line={item} isFirst={index === 0} isLast={index === lines.length - 1} />
+        )}
+        ListHeaderComponent={header}
+        initialNumToRender={INITIAL_LINE_COUNT}
+        maxToRenderPerBatch={INITIAL_LINE_COUNT}
+        windowSize={WINDOW_SCREEN_COUNT}
+        // On Android, clipping a row stops its text from being selected.
+        removeClippedSubviews={false}
+      />
+      <ViewerFooter onExport={onExport} />
+    </View>
+  );
+}
+
+interface XmlRowProps {
+  line: XmlLine;
+  isFirst: boolean;
+  isLast: boolean;
+}
+
+const XmlRow = memo(function XmlRow({ line, isFirst, isLast }: XmlRowProps): ReactElement {
+  const colors = useColors();
+  const indentWidth = useLayoutTraits().isCompact ? COMPACT_INDENT_WIDTH : INDENT_WIDTH;
+  const paddingLeft = GUTTER + Math.min(line.depth, MAX_INDENT_DEPTH) * indentWidth;
+  return (
+    <View style={columnStyle}>
+      <View
+        style={[
+          styles.row,
+          isFirst && styles.firstRow,
+          isLast && styles.lastRow,
+          { backgroundColor: colors.surface, paddingLeft },
+        ]}
+      >
+        <AppText variant="code" selectable style={styles.text}>
+          {line.tokens.map(({ type, text }, index) => (
+            <Text key={index} style={{ color: colors[tokenColors[type]] }}>
+              {text}
+            </Text>
+          ))}
+        </AppText>
+      </View>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  row: { paddingRight: 12 },
+  firstRow: {
+    paddingTop: GUTTER,
+    borderTopLeftRadius: CARD_RADIUS,
+    borderTopRightRadius: CARD_RADIUS,
+  },
+  lastRow: {
+    paddingBottom: GUTTER,
+    borderBottomLeftRadius: CARD_RADIUS,
+    borderBottomRightRadius: CARD_RADIUS,
+  },
+  // The font's ligatures would merge characters such as `</` and `-->`.
+  text: { fontSize: 13, fontVariant: ['no-contextual'] },
+});

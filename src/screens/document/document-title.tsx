@@ -1,0 +1,84 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/app-text';
+import { FileName } from '@/components/file-name';
+import { findFileType } from '@/core/container/file-types';
+import type { InvoiceSummary } from '@/core/invoice/summary-schema';
+import { useFormatters } from '@/i18n/formatters';
+import { getContentName } from '@/stores/documents/content-name';
+import type { StoredDocument } from '@/stores/documents/schema';
+
+import { useInvoiceFormat } from '../invoice/invoice-format';
+
+/** The header stays on screen, so its text grows less than the content's. */
+const MAX_HEADER_FONT_SCALE = 1.3;
+
+export function DocumentTitle({ document }: { document: StoredDocument }): ReactElement {
+  const { invoice } = document.inspection;
+  return invoice ? <InvoiceTitle invoice={invoice} /> : <FileTitle document={document} />;
+}
+
+function FileTitle({
+  document: { source, inspection },
+}: {
+  document: StoredDocument;
+}): ReactElement {
+  const { t } = useTranslation('document');
+  const { formatFileSize } = useFormatters();
+  const { innerMime, nestingDepth, signers } = inspection;
+  const type = findFileType(innerMime)?.extension.toUpperCase() ?? t('header.genericType');
+
+  function describeFormat(): string {
+    if (nestingDepth > 0) return t('header.inEnvelopes', { type, count: nestingDepth });
+    return signers.length > 0 ? t('header.signed', { type }) : type;
+  }
+
+  return (
+    <>
+      <FileName
+        name={getContentName(source.fileName, innerMime)}
+        variant="name"
+        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+      />
+      <Subtitle text={`${describeFormat()} · ${formatFileSize(source.sourceSize)}`} />
+    </>
+  );
+}
+
+function InvoiceTitle({ invoice }: { invoice: InvoiceSummary }): ReactElement {
+  const { t } = useTranslation('document');
+  const { describeCode } = useInvoiceFormat();
+  const { invoiceCount, docType, number, supplierName } = invoice;
+  const type = docType === null ? t('tabs.invoice') : describeCode('TipoDocumento', docType);
+  return (
+    <>
+      <AppText
+        role="heading"
+        variant="name"
+        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+        numberOfLines={1}
+        ellipsizeMode="middle"
+      >
+        {invoiceCount > 1
+          ? t('header.invoiceCount', { count: invoiceCount })
+          : [type, number].filter(Boolean).join(' ')}
+      </AppText>
+      {supplierName !== null && <Subtitle text={supplierName} />}
+    </>
+  );
+}
+
+function Subtitle({ text }: { text: string }): ReactElement {
+  return (
+    <AppText
+      variant="label"
+      color="textSecondary"
+      maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+      numberOfLines={2}
+      isCentered
+    >
+      {text}
+    </AppText>
+  );
+}
