@@ -6,7 +6,7 @@ import { toneColors, useColors, type Tone } from '@/theme/colors';
 import { AppText } from './app-text';
 import { Icon, type IconName } from './icon';
 
-interface BadgeProps {
+export interface BadgeProps {
   label: string;
   icon?: IconName;
   tone?: Tone;

@@ -10,7 +10,7 @@ import { IconButton } from './icon-button';
 
 const COPIED_INDICATOR_DURATION_MS = 2000;
 
-interface FieldProps {
+export interface FieldProps {
   label: string;
   value: string;
   /** Monospace, for codes and fingerprints. */

@@ -1,0 +1,1 @@
+export { CertificateSheet as default } from '@/screens/certificate/certificate-sheet';
