@@ -90,6 +90,8 @@ export interface Payment {
   terms: string | null;
   method: string | null;
   amount: Decimal | null;
+  /** Tells an absent due date from an unreadable one. */
+  hasDueDate: boolean;
   dueDate: string | null;
   iban: string | null;
   details: DetailGroup[];

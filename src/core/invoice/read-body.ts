@@ -95,6 +95,7 @@ function readPayments(body: BlockReader): Payment[] {
       terms,
       method: block.requireField('ModalitaPagamento'),
       amount: block.requireField('ImportoPagamento'),
+      hasDueDate: block.hasField('DataScadenzaPagamento'),
       dueDate: block.readField('DataScadenzaPagamento'),
       iban: block.readField('IBAN')?.replaceAll(' ', '').toUpperCase() ?? null,
       details: createGroup(null, block.readDetails(PAYMENT_DETAIL_FIELDS)),

@@ -45,6 +45,6 @@ export function AmountLine({
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', columnGap: 12 },
-  title: { flexGrow: 1, flexBasis: '55%' },
+  title: { flexGrow: 1, flexBasis: '45%' },
   amount: { textAlign: 'right' },
 });

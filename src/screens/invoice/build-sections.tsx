@@ -151,17 +151,13 @@ function shortenRows(
   context: SectionContext,
 ): ReactElement[] {
   const initialCount = INITIAL_ROW_COUNTS[section];
-  if (rows.length <= initialCount + 1) return rows;
-  const { t } = context.format;
-  const isExpanded = context.expandedSections.has(section);
-  // The control stays where it was pressed, so that it is not at the end of thousands of rows.
+  if (rows.length <= initialCount + 1 || context.expandedSections.has(section)) return rows;
   return [
     ...rows.slice(0, initialCount),
     <DisclosureRow
-      title={isExpanded ? t('showFewer') : t(`${section}.showAll`, { count: rows.length })}
-      isExpanded={isExpanded}
+      title={context.format.t(`${section}.showAll`, { count: rows.length })}
+      isExpanded={false}
       onPress={() => context.toggleSection(section)}
     />,
-    ...(isExpanded ? rows.slice(initialCount) : []),
   ];
 }

@@ -12,7 +12,7 @@ import { useInvoiceFormat } from './invoice-format';
 import { rowStyles } from './row-styles';
 
 /** A longer value takes the whole width instead of one column. */
-const MAX_COLUMN_TEXT_LENGTH = 18;
+const MAX_COLUMN_TEXT_LENGTH = 24;
 const TOGGLE_TEXT_HEIGHT = 18;
 
 /** The button that discloses `groups`, and the panel that it shows. Both are null without groups. */
@@ -129,7 +129,7 @@ interface LabelledValue {
 }
 
 /** Consecutive short values share a two-column grid. */
-function FieldList({ fields }: { fields: LabelledValue[] }): ReactElement {
+export function FieldList({ fields }: { fields: LabelledValue[] }): ReactElement {
   const isShort = (field?: LabelledValue): boolean =>
     field !== undefined && field.value.length <= MAX_COLUMN_TEXT_LENGTH;
   const grids: LabelledValue[][] = [];

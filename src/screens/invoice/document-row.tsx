@@ -2,12 +2,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
-import { Field, FieldGrid } from '@/components/field';
+import { Field } from '@/components/field';
 import { Icon } from '@/components/icon';
 import type { Invoice } from '@/core/invoice/model';
 import { useColors } from '@/theme/colors';
 import { CARD_RADIUS } from '@/theme/layout';
 
+import { FieldList } from './details';
 import { useInvoiceFormat } from './invoice-format';
 import { rowStyles } from './row-styles';
 
@@ -15,15 +16,14 @@ export function DocumentRow({ invoice }: { invoice: Invoice }): ReactElement {
   const { t, formatCode, formatDate } = useInvoiceFormat();
   return (
     <View style={rowStyles.padded}>
-      <FieldGrid>
-        <Field
-          label={t('fields.TipoDocumento')}
-          value={formatCode('TipoDocumento', invoice.docType)}
-        />
-        <Field label={t('fields.Numero')} value={invoice.number ?? t('missing')} />
-        <Field label={t('fields.Data')} value={formatDate(invoice.date)} />
-        <Field label={t('fields.Divisa')} value={invoice.currency ?? t('missing')} />
-      </FieldGrid>
+      <FieldList
+        fields={[
+          { label: t('fields.TipoDocumento'), value: formatCode('TipoDocumento', invoice.docType) },
+          { label: t('fields.Numero'), value: invoice.number ?? t('missing') },
+          { label: t('fields.Data'), value: formatDate(invoice.date) },
+          { label: t('fields.Divisa'), value: invoice.currency ?? t('missing') },
+        ]}
+      />
       {invoice.notes !== null && <Field label={t('fields.Causale')} value={invoice.notes} />}
     </View>
   );

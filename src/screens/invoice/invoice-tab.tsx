@@ -2,13 +2,13 @@ import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { FailureMessage, LoadingMessage } from '@/components/load-status';
 import { useServices } from '@/services/services-context';
 import { loadInvoiceFile } from '@/stores/documents/load-invoice-file';
 import type { StoredDocument } from '@/stores/documents/schema';
+import { useAsync } from '@/stores/use-async';
 
 import { InvoiceView } from './invoice-view';
-import { FailureMessage, LoadingMessage } from './load-status';
-import { useAsync } from './use-async';
 
 interface InvoiceTabProps {
   document: StoredDocument;

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { InvoiceFile } from '@/core/invoice/model';
+import { useColors } from '@/theme/colors';
 import { columnStyle, useLayoutTraits } from '@/theme/layout';
 
 import { buildSections, type ExpandableSection } from './build-sections';
@@ -22,6 +23,7 @@ interface InvoiceViewProps {
 export function InvoiceView({ documentId, file, header }: InvoiceViewProps): ReactElement {
   const router = useRouter();
   const format = useInvoiceFormat();
+  const colors = useColors();
   const { width } = useWindowDimensions();
   const { hasLargeText } = useLayoutTraits();
   const [invoiceIndex, setInvoiceIndex] = useState(0);
@@ -57,6 +59,7 @@ export function InvoiceView({ documentId, file, header }: InvoiceViewProps): Rea
             style={[columnStyle, styles.bar]}
             onLayout={({ nativeEvent }) => setBarHeight(nativeEvent.layout.height)}
           >
+            <View style={[styles.backdrop, { backgroundColor: colors.background }]} />
             <TotalBar invoice={invoice} />
           </View>
         )}
@@ -67,4 +70,6 @@ export function InvoiceView({ documentId, file, header }: InvoiceViewProps): Rea
 
 const styles = StyleSheet.create({
   bar: { position: 'absolute', bottom: 0, paddingBottom: 10 },
+  // Hides the rows that would show below the bar.
+  backdrop: { position: 'absolute', top: '50%', right: 0, bottom: 0, left: 0 },
 });

@@ -6,7 +6,7 @@ import type { Party } from '@/core/invoice/model';
 
 import { Caption } from './caption';
 import { useDetails } from './details';
-import { joinParts, useInvoiceFormat } from './invoice-format';
+import { useInvoiceFormat } from './invoice-format';
 import { rowStyles } from './row-styles';
 
 export function PartyRow({
@@ -20,21 +20,20 @@ export function PartyRow({
   const label = t(`sections.${section}`);
   const { toggle, panel } = useDetails(label, party.details);
   const { name, vatId, fiscalCode, address } = party;
-  const identifiers = joinParts([
+  const identifiers = [
     vatId && t('party.vatId', { id: vatId }),
     fiscalCode && t('party.fiscalCode', { id: fiscalCode }),
-  ]);
-  // A simplified invoice may identify its customer by tax code alone.
-  const title = name ?? (identifiers || null);
+  ];
+  // A simplified invoice may identify its customer by tax code alone, which then stands as its name.
+  const [title, ...captions] = [name, ...identifiers].filter(Boolean);
   return (
     <View style={rowStyles.padded}>
       <View style={rowStyles.texts}>
         <Caption text={label} trailing={toggle} />
-        <AppText variant="bodyStrong" color={title === null ? 'warning' : 'text'} selectable>
+        <AppText variant="bodyStrong" color={title ? 'text' : 'warning'} selectable>
           {title ?? t('missing')}
         </AppText>
-        {name !== null && <Caption text={identifiers} />}
-        {address !== null && <Caption text={address} />}
+        <Caption text={[...captions, address].filter(Boolean).join('\n')} />
       </View>
       {panel}
     </View>

@@ -35,7 +35,7 @@ export function PaymentRow({ payment, index, paymentCount }: PaymentRowProps): R
           trailing={toggle}
         />
       </View>
-      {dueDate !== null && (
+      {payment.hasDueDate && (
         <Field label={t('fields.DataScadenzaPagamento')} value={formatDate(dueDate)} />
       )}
       {iban !== null && <Field label={t('fields.IBAN')} value={formatIban(iban)} copyText={iban} />}

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import type { Invoice } from '@/core/invoice/model';
 import { useColors } from '@/theme/colors';
-import { CARD_RADIUS } from '@/theme/layout';
+import { CARD_RADIUS, GUTTER } from '@/theme/layout';
 
 import { joinParts, useInvoiceFormat, type InvoiceFormat } from './invoice-format';
 import { hasCalculatedTotal } from './total-entries';
@@ -29,7 +29,7 @@ export function TotalBar({ invoice }: { invoice: Invoice }): ReactElement {
         styles.bar,
         {
           backgroundColor: colors[isCreditNote ? 'accentSurface' : 'surface'],
-          borderColor: colors.separator,
+          borderColor: colors.raisedSurface,
         },
       ]}
     >
@@ -74,12 +74,12 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     columnGap: 12,
     minHeight: 64,
-    paddingHorizontal: 20,
+    paddingHorizontal: GUTTER,
     paddingVertical: 12,
     alignContent: 'center',
-    borderRadius: CARD_RADIUS + 2,
+    borderRadius: CARD_RADIUS,
     borderWidth: 1,
     boxShadow: '0 4px 20px rgba(11, 13, 20, 0.16)',
   },
-  texts: { flexGrow: 1, flexBasis: 100 },
+  texts: { flexGrow: 1, flexBasis: 80 },
 });

@@ -17,7 +17,7 @@ export interface AttachmentLocation {
 export type LoadedAttachment = { name: string | null } & (
   | { type: 'failure'; failure: AttachmentFailure }
   | { type: 'archive'; files: { name: string; size: number }[] }
-  | { type: 'file'; path: string; mimeType: string; size: number }
+  | { type: 'file'; path: string; mimeType: string }
 );
 
 /** Writes the attached file into the document's directory, where the viewers can load it. */
@@ -47,5 +47,5 @@ export async function loadAttachment(
   const stem = ['attachment', invoiceIndex, attachmentIndex, fileIndex ?? 0].join('-');
   const path = getDerivedFilePath(document.source.id, `${stem}.${getFileType(mimeType).extension}`);
   await fileStore.writeFile(path, bytes);
-  return { type: 'file', name, path, mimeType, size: bytes.length };
+  return { type: 'file', name, path, mimeType };
 }
