@@ -8,12 +8,7 @@ import type { ValueComparator } from './value-comparator';
 const INHERITABLE_KEYS = ['Resources', 'MediaBox', 'CropBox', 'Rotate'];
 
 const TAGGING_KEYS = ['StructParents', 'Tabs'];
-const IGNORED_PAGE_KEYS = new Set([
-  'Annots',
-  ...INHERITABLE_KEYS,
-  ...METADATA_KEYS,
-  ...TAGGING_KEYS,
-]);
+const IGNORED_PAGE_KEYS = new Set(['Annots', ...METADATA_KEYS, ...TAGGING_KEYS]);
 const IGNORED_BRANCH_KEYS = new Set(['Kids', ...METADATA_KEYS]);
 
 /** Compares two nodes at the same position of the page tree, without their annotations. */
@@ -27,12 +22,19 @@ export function comparePageTreeNodes(
   }
   const ignoredKeys = earlier.isPage ? IGNORED_PAGE_KEYS : IGNORED_BRANCH_KEYS;
   const changedKeys = comparator.listChangedKeys(earlier.dictionary, later.dictionary, ignoredKeys);
-  for (const key of earlier.isPage ? INHERITABLE_KEYS : []) {
-    const earlierValue = getPageAttribute(comparator.earlier, earlier.dictionary, key);
-    const laterValue = getPageAttribute(comparator.later, later.dictionary, key);
-    if (!comparator.isEqual(key, earlierValue, laterValue)) changedKeys.push(key);
-  }
-  return changedKeys.map((key) => createContentChange(`page /${key}`));
+  const hasAttributeChanged = (key: string): boolean =>
+    !comparator.isEqual(
+      key,
+      getPageAttribute(comparator.earlier, earlier.dictionary, key),
+      getPageAttribute(comparator.later, later.dictionary, key),
+    );
+  const attributeKeys = INHERITABLE_KEYS.filter(
+    (key) => later.hasForeignParent || changedKeys.includes(key),
+  );
+  return [
+    ...changedKeys.filter((key) => !INHERITABLE_KEYS.includes(key)),
+    ...attributeKeys.filter(hasAttributeChanged),
+  ].map((key) => createContentChange(`page /${key}`));
 }
 
 function getPageAttribute(revision: Revision, page: PdfDictionary, key: string): PdfValue {

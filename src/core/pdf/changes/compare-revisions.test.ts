@@ -229,6 +229,15 @@ describe('shadow documents', () => {
       { [Catalog]: formatCatalog('/Metadata 90 0 R'), 90: createFormXObject('900') },
     ],
     [
+      'a page that inherits from an invisible signature field',
+      {
+        [Form]: '<< /Fields [8 0 R 20 0 R] >>',
+        2: '<< /Type /Pages /Kids [3 0 R] /Count 1 /Parent 20 0 R >>',
+        20: '<< /FT /Sig /T (empty) >>',
+      },
+      { 20: '<< /FT /Sig /T (empty) /CropBox [0 0 9 9] >>' },
+    ],
+    [
       'a layer that is swapped for an equal one',
       {
         [Catalog]: layers('20 0 R'),

@@ -1,6 +1,7 @@
 import { areBytesEqual } from '../../bytes';
 import type { Revision } from '../structure/revision';
 import {
+  type IndirectObject,
   type PdfDictionary,
   PdfReference,
   PdfStream,
@@ -60,6 +61,7 @@ export class ValueComparator {
 
   /** Compares two values of the dictionary key `key`. An absent value equals null. */
   isEqual(key: string, earlier: PdfValue = null, later: PdfValue = null): boolean {
+    if (earlier === later && typeof earlier !== 'object') return true;
     // The graph can be cyclic and deeper than the call stack, hence a work list.
     const pending: Pair[] = [{ earlier, later, isPainted: PAINTED_KEYS.has(key) }];
     const assumptions: Pair[] = [];
@@ -79,6 +81,11 @@ export class ValueComparator {
   /** Compares the top level of `pair` and adds its children to `pending`. */
   private comparePair(pair: Pair, pending: Pair[], assumptions: Pair[]): boolean {
     const { isPainted } = pair;
+    if (isPainted && pair.earlier === pair.later && pair.earlier instanceof PdfReference) {
+      const object = this.earlier.getObject(pair.earlier.number);
+      if (object && object === this.later.getObject(pair.earlier.number))
+        return this.compareSharedObject(object, pending, assumptions);
+    }
     const earlier = this.earlier.resolve(pair.earlier);
     const later = this.later.resolve(pair.later);
     if (earlier !== pair.earlier || later !== pair.later) {
@@ -126,6 +133,25 @@ export class ValueComparator {
     return true;
   }
 
+  /** Most objects are the same bytes in both revisions, and can differ only through a reference. */
+  private compareSharedObject(
+    { value, references }: IndirectObject,
+    pending: Pair[],
+    assumptions: Pair[],
+  ): boolean {
+    if (references.length > 0) {
+      if (this.equalPaintedValues.get(value) === value) return true;
+      this.equalPaintedValues.set(value, value);
+      assumptions.push({ earlier: value, later: value, isPainted: true });
+      this.later.file.budget.countSteps(references.length);
+      for (const reference of references)
+        pending.push({ earlier: reference, later: reference, isPainted: true });
+    }
+    if (!(value instanceof PdfStream)) return true;
+    this.paintedStreams.add(value);
+    return this.isDataEqual(value, value);
+  }
+
   private areReferencesCompatible({ earlier, later }: Pair): boolean {
     const earlierNumber = earlier instanceof PdfReference ? earlier.number : null;
     const laterNumber = later instanceof PdfReference ? later.number : null;
@@ -145,8 +171,8 @@ export class ValueComparator {
   }
 
   private isDataEqual(earlier: PdfStream, later: PdfStream): boolean {
-    const earlierSize = this.earlier.getStoredData(earlier).length;
-    if (earlierSize !== this.later.getStoredData(later).length) return false;
+    const earlierSize = this.earlier.getStoredSize(earlier);
+    if (earlierSize !== this.later.getStoredSize(later)) return false;
     if (earlier === later) return true;
     this.later.file.budget.countScannedBytes(earlierSize);
     return areBytesEqual(this.earlier.decryptStream(earlier), this.later.decryptStream(later));

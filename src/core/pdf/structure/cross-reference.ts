@@ -2,7 +2,7 @@ import { type Budget, createPdfError, STEPS_PER_PARSED_VALUE } from '../budget';
 import { CHARACTER_CLASSES, hasTextAt, WHITESPACE } from '../syntax/bytes';
 import { type PdfDictionary, PdfStream, toArray, toDictionary, toNumber } from '../syntax/objects';
 import { Parser } from '../syntax/parser';
-import { decodeStreamData, readStreamData } from '../syntax/streams';
+import { decodeStreamData, measureStreamData } from '../syntax/streams';
 
 export type CrossReferenceEntry =
   | { type: 'free' }
@@ -67,6 +67,7 @@ function readTableSection(
   const { bytes, budget } = source;
 
   const entryOffsets = new Map<number, number>();
+  const entries = new Map<number, CrossReferenceEntry>();
   let hasDuplicates = false;
   while (!parser.readKeyword('trailer')) {
     const firstNumber = parser.readInteger();
@@ -96,11 +97,13 @@ function readTableSection(
     listObjectNumbers: () => [...entryOffsets.keys()],
     getEntry(objectNumber) {
       const entryOffset = entryOffsets.get(objectNumber);
-      if (entryOffset === undefined) return undefined;
+      if (entryOffset === undefined || entries.has(objectNumber)) return entries.get(objectNumber);
       // An entry that was located by its width must start a line.
       if (CHARACTER_CLASSES[bytes[entryOffset - 1] ?? 0] !== WHITESPACE)
         throw createSectionError(entryOffset);
-      return readTableEntry(source, new Parser(bytes, entryOffset, budget));
+      const entry = readTableEntry(source, new Parser(bytes, entryOffset, budget));
+      entries.set(objectNumber, entry);
+      return entry;
     },
   };
 }
@@ -133,8 +136,8 @@ function readStreamSection(source: SectionSource, offset: number): CrossReferenc
   if (widths.length !== 3 || Math.max(...widths) > MAX_FIELD_WIDTH) {
     throw createSectionError(offset);
   }
-  const storedData = readStreamData(bytes, stream, trailer.get('Length'), budget);
-  const data = decodeStreamData(storedData, trailer, budget);
+  const end = stream.dataStart + measureStreamData(bytes, stream, trailer.get('Length'), budget);
+  const data = decodeStreamData(bytes.subarray(stream.dataStart, end), trailer, budget);
 
   const ranges = trailer.has('Index') ? readIntegers('Index') : [0, toNumber(trailer.get('Size'))];
   const rowSize = typeWidth + secondWidth + thirdWidth;
@@ -152,7 +155,7 @@ function readStreamSection(source: SectionSource, offset: number): CrossReferenc
 
   return {
     offset,
-    end: stream.dataStart + storedData.length,
+    end,
     trailer,
     isAmbiguous: rowOffsets.size * rowSize < dataOffset || parser.isAmbiguous,
     listObjectNumbers: () => [...rowOffsets.keys()],

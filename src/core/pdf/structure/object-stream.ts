@@ -46,7 +46,8 @@ export class ObjectStream {
       const value = parser.readValue();
       const isAmbiguous = parser.isAmbiguous || this.container.isAmbiguous || this.hasDuplicates;
       const { start, end } = this.container;
-      object = { reference: new PdfReference(objectNumber, 0), value, start, end, isAmbiguous };
+      const reference = new PdfReference(objectNumber, 0);
+      object = { reference, value, references: parser.references, start, end, isAmbiguous };
       this.objects.set(index, object);
     }
     return object;

@@ -53,6 +53,7 @@ export class PdfFile {
     const reference = parser.readObjectHeader();
     if (!reference) return null;
     const value = parser.readObjectBody(reference);
-    return { reference, value, start, end: parser.offset, isAmbiguous: parser.isAmbiguous };
+    const { references, isAmbiguous } = parser;
+    return { reference, value, references, start, end: parser.offset, isAmbiguous };
   }
 }

@@ -7,7 +7,7 @@ import {
   toDictionary,
 } from '../syntax/objects';
 import { Parser } from '../syntax/parser';
-import { readStreamData } from '../syntax/streams';
+import { measureStreamData } from '../syntax/streams';
 import type { CrossReferenceEntry } from './cross-reference';
 import type { PdfFile } from './pdf-file';
 import { Revision } from './revision';
@@ -89,12 +89,12 @@ export function scanObjects(file: PdfFile, start: number, end: number): ScanResu
     parser.offset = object.end;
     if (object.value instanceof PdfStream) {
       const { dictionary } = object.value;
-      parser.offset += readStreamData(
+      parser.offset += measureStreamData(
         bytes,
         object.value,
         dictionary.get('Length'),
         file.budget,
-      ).length;
+      );
       if (hasStreamType(object, 'XRef')) result.trailers.push(dictionary);
     }
   }

@@ -10,7 +10,7 @@ import {
   toArray,
   toDictionary,
 } from '../syntax/objects';
-import { decodeStreamData, readStreamData } from '../syntax/streams';
+import { decodeStreamData, measureStreamData } from '../syntax/streams';
 import { decodeString, decodeText } from '../syntax/strings';
 import type { CrossReferenceEntry, CrossReferenceSection } from './cross-reference';
 import { createDecryptor, type Decryptor } from './decryption';
@@ -110,8 +110,12 @@ export class Revision {
 
   /** Returns the data as stored: neither decrypted nor decompressed. */
   getStoredData(stream: PdfStream): Uint8Array {
+    return this.bytes.subarray(stream.dataStart, stream.dataStart + this.getStoredSize(stream));
+  }
+
+  getStoredSize(stream: PdfStream): number {
     const length = this.getValue(stream.dictionary, 'Length');
-    return readStreamData(this.bytes, stream, length, this.file.budget);
+    return measureStreamData(this.bytes, stream, length, this.file.budget);
   }
 
   decryptStream(stream: PdfStream): Uint8Array {
@@ -142,7 +146,7 @@ export class Revision {
     const stream = container?.value;
     if (!container || !(stream instanceof PdfStream)) return null;
     const { objectStreams, budget } = this.file;
-    const key = `${stream.dataStart}+${this.getStoredData(stream).length}`;
+    const key = `${stream.dataStart}+${this.getStoredSize(stream)}`;
     const objectStream =
       objectStreams.get(key) ??
       new ObjectStream(container, stream.dictionary, this.decodeStream(stream), budget);

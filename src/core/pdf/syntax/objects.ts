@@ -43,6 +43,8 @@ export class PdfStream {
 export interface IndirectObject {
   reference: PdfReference;
   value: PdfValue;
+  /** The references in `value`, at any depth. */
+  references: PdfReference[];
   /** Offsets in the file; for a compressed object, those of its object stream. */
   start: number;
   end: number;

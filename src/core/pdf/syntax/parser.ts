@@ -18,6 +18,7 @@ const LETTER_R = 0x52;
 const LEFT_BRACKET = 0x5b;
 const BACKSLASH = 0x5c;
 const RIGHT_BRACKET = 0x5d;
+const IS_REGULAR = CHARACTER_CLASSES.map((characterClass) => Number(characterClass === REGULAR));
 const END_OF_DATA = -1;
 const MAX_TOKEN_LENGTH = 4096;
 /** A shorter run of bytes is included in the fixed cost of a value. */
@@ -31,6 +32,8 @@ export function decodeNameEscapes(name: string): string {
 /** Parses objects from `offset`. Like a viewer, it continues past tokens that do not belong. */
 export class Parser {
   isAmbiguous = false;
+  /** Every reference that was parsed. */
+  readonly references: PdfReference[] = [];
   private owner: PdfReference | null = null;
 
   constructor(
@@ -43,8 +46,13 @@ export class Parser {
   peekByte(): number {
     const { bytes } = this;
     let { offset } = this;
-    let isInComment = false;
     let byte = bytes[offset];
+    if (byte === SPACE) byte = bytes[++offset];
+    if (byte !== undefined && byte > PERCENT) {
+      this.offset = offset;
+      return byte;
+    }
+    let isInComment = false;
     for (; byte !== undefined; byte = bytes[++offset]) {
       if (isInComment) isInComment = byte !== LINE_FEED && byte !== CARRIAGE_RETURN;
       else if (byte === PERCENT) isInComment = true;
@@ -121,7 +129,7 @@ export class Parser {
     const limit = this.offset + MAX_TOKEN_LENGTH;
     let { offset } = this;
     let token = '';
-    for (let byte = bytes[offset] ?? 0; CHARACTER_CLASSES[byte] === REGULAR;) {
+    for (let byte = bytes[offset] ?? 0; IS_REGULAR[byte];) {
       if (offset === limit) throw createPdfError(`PDF token at ${this.offset} is too long`);
       token += String.fromCharCode(byte);
       byte = bytes[++offset] ?? 0;
@@ -140,14 +148,16 @@ export class Parser {
     const start = this.offset;
     const number = this.readInteger() ?? 0;
     const end = this.offset;
-    if (CHARACTER_CLASSES[this.bytes[end] ?? 0] === REGULAR) {
+    if (IS_REGULAR[this.bytes[end] ?? 0]) {
       this.offset = start;
       return this.readOtherValue();
     }
     const generation = this.readInteger();
     if (generation !== null && this.peekByte() === LETTER_R) {
       this.offset++;
-      return new PdfReference(number, generation);
+      const reference = new PdfReference(number, generation);
+      this.references.push(reference);
+      return reference;
     }
     this.offset = end;
     return number;

@@ -17,24 +17,22 @@ const INFLATE_SLICE_SIZE = 16_384;
 const FIRST_PNG_PREDICTOR = 10;
 const PngFilter = { Sub: 1, Up: 2, Average: 3, Paeth: 4 } as const;
 
-/** Returns the stored data. When `length` is wrong, viewers read up to `endstream`. */
-export function readStreamData(
+/** Returns the size of the stored data. When `length` is wrong, viewers read up to `endstream`. */
+export function measureStreamData(
   bytes: Uint8Array,
   { dataStart }: PdfStream,
   length: PdfValue | undefined,
   budget: Budget,
-): Uint8Array {
+): number {
   if (typeof length === 'number' && length >= 0) {
     const keywordOffset = skipWhitespace(bytes, dataStart + length);
     budget.countScannedBytes(keywordOffset - dataStart - length);
-    if (hasTextAt(bytes, 'endstream', keywordOffset)) {
-      return bytes.subarray(dataStart, dataStart + length);
-    }
+    if (hasTextAt(bytes, 'endstream', keywordOffset)) return length;
   }
   const keywordOffset = findText(bytes, 'endstream', dataStart);
-  const data = bytes.subarray(dataStart, keywordOffset < 0 ? bytes.length : keywordOffset);
-  budget.countScannedBytes(data.length);
-  return data;
+  const size = (keywordOffset < 0 ? bytes.length : keywordOffset) - dataStart;
+  budget.countScannedBytes(size);
+  return size;
 }
 
 /**
