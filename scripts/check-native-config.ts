@@ -20,7 +20,12 @@ const REQUIRED_MIME_TYPES = [
   'application/xml',
   'text/xml',
 ];
-const EXPECTED_PERMISSIONS = ['android.permission.INTERNET', 'android.permission.VIBRATE'];
+const EXPECTED_PERMISSIONS = [
+  // Not blocked, because the development client needs it to find its server.
+  'android.permission.ACCESS_NETWORK_STATE',
+  'android.permission.INTERNET',
+  'android.permission.VIBRATE',
+];
 const APP_GROUP = 'group.app.plico.viewer';
 const P7M_UTI = 'app.plico.viewer.p7m';
 

@@ -62,6 +62,13 @@ test('saving on iOS presents the share sheet', async () => {
   expect(sharingModule.sharedFiles).toHaveLength(1);
 });
 
+test('sharing on iOS declares no type that would add a second extension', async () => {
+  const { exporter } = await setUpExporter('ios');
+  const jpegType = { mimeType: 'image/jpeg', uti: 'public.jpeg' };
+  await exporter.shareFile({ ...REQUEST, ...jpegType, fileName: 'scan.jpg' });
+  expect(sharingModule.sharedFiles[0].options).toEqual({});
+});
+
 describe('saving on Android', () => {
   const listSavedFiles = () => [...disk.providerFiles.values()];
 

@@ -1,8 +1,9 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File } from 'expo-file-system';
-import { shareAsync } from 'expo-sharing';
+import { shareAsync, type SharingOptions } from 'expo-sharing';
 import { Platform } from 'react-native';
 
+import { getFileType } from '@/core/container/content-type';
 import type { Exporter, ExportOutcome, ExportRequest } from '@/services/exporter';
 import type { FileStore } from '@/services/file-store';
 
@@ -19,6 +20,15 @@ async function pickDirectory(): Promise<Directory | null> {
   }
 }
 
+/**
+ * On iOS, expo-sharing appends the declared type's preferred extension to a name that has another,
+ * as in "scan.jpg.jpeg". Such a name is shared undeclared, and the system derives its type.
+ */
+function getSharingOptions({ fileName, mimeType, uti }: ExportRequest): SharingOptions {
+  const hasPreferredExtension = fileName.endsWith(`.${getFileType(mimeType).extension}`);
+  return Platform.OS === 'ios' && !hasPreferredExtension ? {} : { mimeType, UTI: uti };
+}
+
 export function createExporter(files: FileStore): Exporter {
   async function shareFile(request: ExportRequest): Promise<ExportOutcome> {
     const source = new File(await files.getUri(request.path));
@@ -30,7 +40,7 @@ export function createExporter(files: FileStore): Exporter {
     } catch (error) {
       throw classifyWriteError(error);
     }
-    await shareAsync(copy.uri, { mimeType: request.mimeType, UTI: request.uti });
+    await shareAsync(copy.uri, getSharingOptions(request));
     return 'presented';
   }
 
