@@ -2,6 +2,7 @@ import { utf8fromString } from '@exodus/bytes/utf8.js';
 import { Zlib } from 'fflate';
 
 import { createDataView, joinParts } from './binary';
+import { computeCrc32 } from './crc32';
 import type { ImageSize } from './image-size';
 
 export const PNG_SIGNATURE = Uint8Array.of(0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a);
@@ -9,12 +10,6 @@ export const PNG_COLOR_TYPES = { rgb: 2, palette: 3, rgba: 6 } as const;
 export const PNG_FILTERS = { none: 0, sub: 1 } as const;
 
 const SLICE_SIZE = 2 ** 18;
-const CRC_POLYNOMIAL = 0xedb88320;
-const CRC_TABLE = Int32Array.from({ length: 256 }, (_, byte) => {
-  let crc = byte;
-  for (let bit = 0; bit < 8; bit++) crc = crc & 1 ? CRC_POLYNOMIAL ^ (crc >>> 1) : crc >>> 1;
-  return crc;
-});
 
 export interface PngFormat {
   colorType: number;
@@ -62,15 +57,6 @@ function encodeChunk(type: string, data: Uint8Array): Uint8Array {
   view.setUint32(0, data.length);
   chunk.set(utf8fromString(type), 4);
   chunk.set(data, 8);
-  view.setInt32(chunk.length - 4, computeCrc(chunk.subarray(4, -4)));
+  view.setInt32(chunk.length - 4, computeCrc32(chunk.subarray(4, -4)));
   return chunk;
-}
-
-function computeCrc(bytes: Uint8Array): number {
-  const table = CRC_TABLE;
-  let crc = -1;
-  for (let index = 0, { length } = bytes; index < length; index++) {
-    crc = table[(crc ^ bytes[index]!) & 0xff]! ^ (crc >>> 8);
-  }
-  return ~crc;
 }

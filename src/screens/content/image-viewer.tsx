@@ -18,7 +18,7 @@ export function ImageViewer({ documentId, path, mimeType, ...chrome }: ViewerPro
   const { files } = useServices();
   const state = useAsync(
     useCallback(
-      () => openImageFile(files, { documentId, path, mimeType }),
+      (signal: AbortSignal) => openImageFile(files, { documentId, path, mimeType }, signal),
       [files, documentId, path, mimeType],
     ),
   );

@@ -32,11 +32,19 @@ export interface ImageLocation {
   mimeType: string;
 }
 
-/** Opens a PNG, JPEG or TIFF. A refusal is a result; only a storage failure rejects. */
-export async function openImageFile(files: FileStore, location: ImageLocation): Promise<ImageFile> {
+/**
+ * Opens a PNG, JPEG or TIFF until `closeSignal` aborts. A refusal is a result; only a storage
+ * failure rejects.
+ */
+export async function openImageFile(
+  files: FileStore,
+  location: ImageLocation,
+  closeSignal: AbortSignal,
+): Promise<ImageFile> {
   const bytes = await files.readBytes(location.path);
   try {
-    if (location.mimeType === 'image/tiff') return openTiffFile(files, location, bytes);
+    if (location.mimeType === 'image/tiff')
+      return openTiffFile(files, location, bytes, closeSignal);
     const size = readImageSize(bytes);
     return createSinglePageFile({ uri: await files.getUri(location.path), size, orientation: 1 });
   } catch (error) {
@@ -54,14 +62,28 @@ function convertToRefusal(error: unknown): ImageRefusal {
 }
 
 /** Android's image view has no TIFF, so each page is converted once, when it is first shown. */
-function openTiffFile(files: FileStore, location: ImageLocation, bytes: Uint8Array): ImageFile {
+function openTiffFile(
+  files: FileStore,
+  location: ImageLocation,
+  bytes: Uint8Array,
+  closeSignal: AbortSignal,
+): ImageFile {
   const directoryOffsets = listDirectoryOffsets(bytes);
   const fileName = location.path.slice(location.path.lastIndexOf('/') + 1);
+  const firstPageStem = getDerivedFilePath(location.documentId, `${fileName}-first-page`);
+  const laterPagesDirectory = getDerivedFilePath(location.documentId, `${fileName}-pages`);
+
+  // A converted page takes megabytes, so only the first outlives the viewer. After a failure,
+  // the next viewer removes the directory.
+  closeSignal.addEventListener(
+    'abort',
+    () => void files.remove(laterPagesDirectory).catch(() => undefined),
+  );
 
   async function convertPage(pageNumber: number, signal: AbortSignal): Promise<LoadedImage> {
     const page = openTiffPage(bytes, directoryOffsets[pageNumber - 1]!);
-    const pageName = `${fileName}-page-${pageNumber}.${page.extension}`;
-    const path = getDerivedFilePath(location.documentId, pageName);
+    const stem = pageNumber === 1 ? firstPageStem : `${laterPagesDirectory}/${pageNumber}`;
+    const path = `${stem}.${page.extension}`;
 
     const isCached = await files.readBytes(path).then(
       () => true,

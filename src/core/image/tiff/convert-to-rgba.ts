@@ -12,21 +12,23 @@ type Fields = Partial<Record<TiffTagName, number[]>>;
 const BYTE_ORDER_SIZE = 2;
 
 /** As `photometric/samplesPerPixel/bitsPerSample`. utif2 draws any other layout blank. */
-const CONVERTIBLE_LAYOUTS = [
+const SAMPLE_LAYOUTS = [
   ...['1/8', '1/16'].map((samples) => `${PHOTOMETRICS.whiteIsZero}/${samples}`),
   ...['1/8', '2/8', '1/16'].map((samples) => `${PHOTOMETRICS.blackIsZero}/${samples}`),
   ...['3/8', '4/8', '3/16', '4/16'].map((samples) => `${PHOTOMETRICS.rgb}/${samples}`),
   ...['1/8', '2/8'].map((samples) => `${PHOTOMETRICS.palette}/${samples}`),
   `${PHOTOMETRICS.cmyk}/4/8`,
 ];
+const JPEG_LAYOUTS = [
+  `${PHOTOMETRICS.blackIsZero}/1/8`,
+  `${PHOTOMETRICS.rgb}/3/8`,
+  `${PHOTOMETRICS.yCbCr}/3/8`,
+];
 
 export function assertConvertible(page: TiffPage): void {
-  const isYCbCrJpeg =
-    page.compression === COMPRESSIONS.jpeg && page.photometric === PHOTOMETRICS.yCbCr;
-  const photometric = isYCbCrJpeg ? PHOTOMETRICS.rgb : page.photometric;
-  const layout = `${photometric}/${page.samplesPerPixel}/${page.bitsPerSample}`;
-  const isFourChannelJpeg = page.compression === COMPRESSIONS.jpeg && page.samplesPerPixel > 3;
-  if (!CONVERTIBLE_LAYOUTS.includes(layout) || isFourChannelJpeg) {
+  const layout = `${page.photometric}/${page.samplesPerPixel}/${page.bitsPerSample}`;
+  const layouts = page.compression === COMPRESSIONS.jpeg ? JPEG_LAYOUTS : SAMPLE_LAYOUTS;
+  if (!layouts.includes(layout)) {
     throw new ImageError('unsupported', `TIFF sample layout ${layout} is not supported`);
   }
 }
@@ -38,7 +40,7 @@ export function convertSamplesToRgba(
 ): Uint8Array {
   return convertStrip(page, size, samples, {
     compression: [COMPRESSIONS.none],
-    predictor: [page.hasPredictor ? 2 : 1],
+    predictor: page.hasPredictor ? page.directory.getNumbers('predictor') : [],
     colorMap: page.directory.getNumbers('colorMap'),
   });
 }
@@ -52,6 +54,9 @@ export function convertJpegToRgba(page: TiffPage, segment: TiffSegment): Uint8Ar
   const jpegTables = page.directory.getNumbers('jpegTables');
   return convertStrip(page, segment, segment.bytes, {
     compression: [COMPRESSIONS.jpeg],
+    // utif2 decodes grey and YCbCr data to RGB too.
+    photometric: [PHOTOMETRICS.rgb],
+    samplesPerPixel: [3],
     ...(jpegTables.length > 0 && { jpegTables }),
   });
 }
