@@ -5,7 +5,7 @@ import { Fragment, type ComponentType, type PropsWithChildren, type ReactElement
 
 import type { Services } from '@/services/services';
 
-import { AppProviders } from './app-providers';
+import { launchApp } from './launch-app';
 
 /** Starts the app on `services`. An entry can surround it with its own UI through `Wrapper`. */
 export function registerApp(
@@ -13,13 +13,14 @@ export function registerApp(
   Wrapper: ComponentType<PropsWithChildren> = Fragment,
 ): void {
   const routes = require.context('./app');
+  const Providers = launchApp(services);
 
   function App(): ReactElement {
     return (
       <Wrapper>
-        <AppProviders services={services}>
+        <Providers>
           <ExpoRoot context={routes} />
-        </AppProviders>
+        </Providers>
       </Wrapper>
     );
   }

@@ -2,7 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { delMany, get, keys, set } from 'idb-keyval';
 
 import type { Exporter, ExportRequest } from '@/services/exporter';
-import type { IncomingFile } from '@/services/file-store';
+import { StorageFullError, type IncomingFile } from '@/services/file-store';
 
 import { fetchBytes } from '../shared/fetch-bytes';
 import { createKeyedFileStore } from '../shared/keyed-file-store';
@@ -11,8 +11,17 @@ export function createBlobUri(bytes: Uint8Array, mimeType?: string): string {
   return URL.createObjectURL(new Blob([bytes.slice()], { type: mimeType }));
 }
 
+async function storeBytes(path: string, bytes: Uint8Array): Promise<void> {
+  try {
+    await set(path, bytes);
+  } catch (error) {
+    const isQuotaError = error instanceof DOMException && error.name === 'QuotaExceededError';
+    throw isQuotaError ? new StorageFullError(`No space for ${path}`) : error;
+  }
+}
+
 export const browserFiles = createKeyedFileStore({
-  storage: { get, set, delete: delMany, keys: () => keys<string>() },
+  storage: { get, set: storeBytes, delete: delMany, keys: () => keys<string>() },
   readIncomingFile: fetchBytes,
   createUri: (_path, bytes) => createBlobUri(bytes),
 });

@@ -1,7 +1,7 @@
 import { act, configure, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 
-import { AppProviders } from '@/app-providers';
+import { launchApp } from '@/launch-app';
 
 import { createSample, type SampleId } from '../samples/create-samples';
 import { createTestDevice, type TestDevice, type TestFile } from './test-device';
@@ -12,7 +12,7 @@ configure({ asyncUtilTimeout: 15_000 });
 /** Starts the real routes on `device`, and waits for Home. */
 export async function renderApp(device: TestDevice = createTestDevice()): Promise<TestDevice> {
   await renderRouter('./src/app', {
-    wrapper: ({ children }) => <AppProviders services={device.services}>{children}</AppProviders>,
+    wrapper: launchApp(device.services),
   });
   await screen.findByTestId('home-screen');
   return device;

@@ -1,6 +1,7 @@
 import { useLocales } from 'expo-localization';
 import {
   useEffect,
+  type ComponentType,
   useLayoutEffect,
   useState,
   type PropsWithChildren,
@@ -12,16 +13,20 @@ import { useStore } from 'zustand';
 import { createI18n, selectLanguage } from '@/i18n/create-i18n';
 import type { Services } from '@/services/services';
 import { ServicesContext } from '@/services/services-context';
-import { createStores } from '@/stores/create-stores';
+import { createStores, type Stores } from '@/stores/create-stores';
 import { launchStores } from '@/stores/launch-stores';
 import { StoresContext } from '@/stores/stores-context';
 
-/** Creates the stores and the translations for `services`, and starts the app's launch work. */
-export function AppProviders({
+interface AppProvidersProps {
+  services: Services;
+  stores: Stores;
+}
+
+function AppProviders({
   services,
+  stores,
   children,
-}: PropsWithChildren<{ services: Services }>): ReactElement {
-  const [stores] = useState(() => createStores(services));
+}: PropsWithChildren<AppProvidersProps>): ReactElement {
   const [i18n] = useState(createI18n);
   const languageSetting = useStore(stores.settings, (state) => state.language);
   const systemLanguage = selectLanguage(useLocales().map((locale) => locale.languageCode));
@@ -31,10 +36,10 @@ export function AppProviders({
     void i18n.changeLanguage(language);
   }, [i18n, language]);
 
-  useEffect(() => {
-    void launchStores(stores, services);
-    return services.subscribeToIncomingFiles(stores.imports.getState().importFile);
-  }, [stores, services]);
+  useEffect(
+    () => services.subscribeToIncomingFiles(stores.imports.getState().importFile),
+    [stores, services],
+  );
 
   return (
     <ServicesContext value={services}>
@@ -43,4 +48,20 @@ export function AppProviders({
       </StoresContext>
     </ServicesContext>
   );
+}
+
+/**
+ * Launches the stores, and returns the component that provides them. They live outside React,
+ * because Android can mount the root again while an import is still writing.
+ */
+export function launchApp(services: Services): ComponentType<PropsWithChildren> {
+  const stores = createStores(services);
+  void launchStores(stores, services);
+  return function Providers({ children }: PropsWithChildren): ReactElement {
+    return (
+      <AppProviders services={services} stores={stores}>
+        {children}
+      </AppProviders>
+    );
+  };
 }
