@@ -43,7 +43,7 @@ export function Button({
   return (
     <Pressable
       role="button"
-      aria-label={accessibilityLabel}
+      aria-label={accessibilityLabel ?? label}
       aria-busy={isBusy}
       disabled={isBusy || isDisabled}
       onPress={onPress}
