@@ -3,7 +3,8 @@ import fc from 'fast-check';
 import { appendObjects } from '../../../dev/fixtures/pdf/append-revision';
 import { createPageContent, createPdf, ObjectNumber } from '../../../dev/fixtures/pdf/create-pdf';
 import { addValidationData } from '../../../dev/fixtures/pdf/sign-pdf';
-import { addSignature, listIntegrityStatuses } from '../../../dev/fixtures/pdf/test-signatures';
+import { listIntegrityStatuses } from '../../../dev/fixtures/pdf/list-integrity-statuses';
+import { addSignature } from '../../../dev/fixtures/pdf/test-signatures';
 
 const PARAMETERS = { seed: 20270110, numRuns: 150 };
 

@@ -13,11 +13,8 @@ import {
   replaceText,
 } from '../../../dev/fixtures/pdf/create-pdf';
 import { addValidationData } from '../../../dev/fixtures/pdf/sign-pdf';
-import {
-  addSignature,
-  addTimestamp,
-  listIntegrityStatuses,
-} from '../../../dev/fixtures/pdf/test-signatures';
+import { listIntegrityStatuses } from '../../../dev/fixtures/pdf/list-integrity-statuses';
+import { addSignature, addTimestamp } from '../../../dev/fixtures/pdf/test-signatures';
 import { qualifiedCa, unlistedTimestampAuthority } from '../../../dev/pki/authorities';
 import { lawyer } from '../../../dev/pki/signers';
 import { createVerificationContext } from '../../../dev/pki/verification-context';

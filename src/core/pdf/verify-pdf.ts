@@ -17,7 +17,7 @@ import {
 import { readFromSignedRevision } from './signatures/signed-revision';
 import { readValidationData, type ValidationData } from './signatures/validation-data';
 import { PdfFile } from './structure/pdf-file';
-import { skipWhitespace } from './syntax/bytes';
+import { isPadding } from './syntax/bytes';
 
 export interface PdfFindings {
   signatures: SignatureEvidence[];
@@ -110,8 +110,7 @@ async function verifySigners(
   context: VerificationContext,
 ): Promise<SignatureEvidence[]> {
   const { bytes } = signature.revision.file;
-  const isEarlierVersion =
-    signedLength !== null && skipWhitespace(bytes, signedLength) < bytes.length;
+  const isEarlierVersion = signedLength !== null && !isPadding(bytes, signedLength, bytes.length);
   const location: SignatureLocation = {
     type: 'pdf',
     signatureNumber,

@@ -2,11 +2,8 @@ import { PDFName, PDFString } from '@cantoo/pdf-lib';
 
 import { createPdf } from '../../../../dev/fixtures/pdf/create-pdf';
 import { findField } from '../../../../dev/fixtures/pdf/signature-field';
-import {
-  addSignature,
-  addTimestamp,
-  listIntegrityStatuses,
-} from '../../../../dev/fixtures/pdf/test-signatures';
+import { listIntegrityStatuses } from '../../../../dev/fixtures/pdf/list-integrity-statuses';
+import { addSignature, addTimestamp } from '../../../../dev/fixtures/pdf/test-signatures';
 import { createVerificationContext } from '../../../../dev/pki/verification-context';
 import { verifyPdf } from '../verify-pdf';
 

@@ -5,7 +5,7 @@ import type { PdfSignature } from '../signatures/pdf-signature';
 import { isPermitted, readPermissions } from '../signatures/permissions';
 import { getFieldName } from '../structure/form';
 import type { Revision } from '../structure/revision';
-import { skipWhitespace } from '../syntax/bytes';
+import { isPadding } from '../syntax/bytes';
 import type { Change } from './change';
 import { compareRevisions } from './compare-revisions';
 
@@ -13,7 +13,7 @@ import { compareRevisions } from './compare-revisions';
 export interface SignedRevision {
   /** `signature.revision` is the revision that it covers. */
   signature: PdfSignature;
-  /** A signer's mathematics hold, or a timestamp is verified. */
+  /** The CMS of a signer is intact, or the timestamp is verified. */
   isAuthentic: boolean;
 }
 
@@ -62,11 +62,8 @@ async function listChanges(
   later: SignedRevision[],
   context: TaskContext,
 ): Promise<Change[] | null> {
-  if (
-    skipWhitespace(revision.file.bytes, revision.length) >= (next ?? revision.file.bytes).length
-  ) {
-    return [];
-  }
+  const { bytes } = revision.file;
+  if (isPadding(bytes, revision.length, next?.length ?? bytes.length)) return [];
   const signedFieldNames = later.flatMap(({ signature, isAuthentic }) => {
     const { revision, field } = signature;
     const isCounted = isAuthentic || !signature.isDocumentTimestamp;

@@ -6,7 +6,8 @@ import {
   ObjectNumber,
   replaceText,
 } from '../../../../dev/fixtures/pdf/create-pdf';
-import { addSignature, listIntegrityStatuses } from '../../../../dev/fixtures/pdf/test-signatures';
+import { listIntegrityStatuses } from '../../../../dev/fixtures/pdf/list-integrity-statuses';
+import { addSignature } from '../../../../dev/fixtures/pdf/test-signatures';
 
 const formatContentObject = (amount) =>
   `\n4 0 obj\n${Buffer.from(createPageContent(`(Pay ${amount} euro) Tj`))}\nendobj\n`;
@@ -60,7 +61,7 @@ test.each([
 test('returns modified_after_signing when a rebuild selects a signed but unlisted object', async () => {
   const shadow = replaceText(createPdf(), /startxref/, `${formatContentObject(900)}startxref`);
   const first = await addSignature(shadow);
-  const pdf = appendText(first, '-'.repeat(5000));
+  const pdf = appendText(first, ' '.repeat(5000));
   expect(await listIntegrityStatuses(pdf)).toEqual(['modified_after_signing']);
 });
 

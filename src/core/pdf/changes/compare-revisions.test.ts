@@ -15,11 +15,8 @@ import {
 } from '../../../../dev/fixtures/pdf/create-pdf';
 import { addValidationData } from '../../../../dev/fixtures/pdf/sign-pdf';
 import { addSignatureField, findField } from '../../../../dev/fixtures/pdf/signature-field';
-import {
-  addSignature,
-  addTimestamp,
-  listIntegrityStatuses,
-} from '../../../../dev/fixtures/pdf/test-signatures';
+import { listIntegrityStatuses } from '../../../../dev/fixtures/pdf/list-integrity-statuses';
+import { addSignature, addTimestamp } from '../../../../dev/fixtures/pdf/test-signatures';
 import { unlistedTimestampAuthority } from '../../../../dev/pki/authorities';
 
 const { AmountField, Catalog, Content, Font, Form, Resources } = ObjectNumber;

@@ -18,7 +18,8 @@ import {
   fillSignaturePlaceholder,
 } from '../../../../dev/fixtures/pdf/sign-pdf';
 import { addSignatureField, findField } from '../../../../dev/fixtures/pdf/signature-field';
-import { addSignature, listIntegrityStatuses } from '../../../../dev/fixtures/pdf/test-signatures';
+import { listIntegrityStatuses } from '../../../../dev/fixtures/pdf/list-integrity-statuses';
+import { addSignature } from '../../../../dev/fixtures/pdf/test-signatures';
 
 const { Catalog, Form } = ObjectNumber;
 const UNRELATED_SIGNATURE = '/ByteRange [0 10 20 30] /Contents <00>';

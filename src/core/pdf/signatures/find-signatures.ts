@@ -1,61 +1,20 @@
 import { readOrNull } from '../../asn1/read-or-null';
 import type { TaskContext } from '../../context';
-import { checkSignerCount } from '../../signer-limit';
 import { catchUnreadable } from '../budget';
-import { listInteractiveObjects } from '../structure/form';
 import { openIndexedRevision } from '../structure/open-revision';
-import { listPageTreeNodes, type PageTreeNode } from '../structure/page-tree';
+import { listPageTreeNodes } from '../structure/page-tree';
 import type { PdfFile } from '../structure/pdf-file';
 import { rebuildRevision } from '../structure/rebuild-revision';
 import { Revision } from '../structure/revision';
-import { PdfReference, type PdfValue, toDictionary } from '../syntax/objects';
-
-import {
-  getSignedLength,
-  isUsageRightsSignature,
-  type PdfSignature,
-  readSignature,
-} from './pdf-signature';
+import { getSignedLength, isUsageRightsSignature, type PdfSignature } from './pdf-signature';
 import { findByteRangeOffsets, readSignatureNear } from './scan-signatures';
+import { SignatureSet } from './signature-set';
 
 export interface FoundSignatures {
   /** In signing order. */
   signatures: PdfSignature[];
   /** Null when the file has no signature or cannot be opened. */
   lastRevision: Revision | null;
-}
-
-/** Holds each signature once, however many fields and revisions have it or a copy of it. */
-class SignatureSet {
-  private readonly signatures = new Map<string, PdfSignature>();
-  private readonly dictionaries = new Set<PdfSignature['dictionary']>();
-
-  get isEmpty(): boolean {
-    return this.signatures.size === 0;
-  }
-
-  add(signature: PdfSignature): void {
-    if (this.dictionaries.has(signature.dictionary)) return;
-    this.dictionaries.add(signature.dictionary);
-    const identity = getIdentity(signature);
-    if (!this.signatures.has(identity)) this.signatures.set(identity, signature);
-    // Each signer can have a document timestamp.
-    checkSignerCount(this.signatures.size / 2);
-  }
-
-  /** Returns whether the form of `revision` could be read. */
-  addSignedFields(revision: Revision, pages: PageTreeNode[] = []): boolean {
-    const signatures = readOrNull(() => revision.getCatalog() && listSignedFields(revision, pages));
-    for (const signature of signatures ?? []) this.add(signature);
-    return signatures !== null && !revision.hasBrokenEntry;
-  }
-
-  listInSigningOrder(): PdfSignature[] {
-    const getOffset = ({ contents }: PdfSignature): number => contents?.start ?? 0;
-    return [...this.signatures.values()].sort(
-      (first, second) => getOffset(first) - getOffset(second),
-    );
-  }
 }
 
 /**
@@ -105,31 +64,4 @@ async function addRevisionHistory(
     ? []
     : await catchUnreadable(listPageTreeNodes(lastRevision, context));
   return found.addSignedFields(lastRevision, pages ?? []);
-}
-
-function listSignedFields(revision: Revision, pages: PageTreeNode[]): PdfSignature[] {
-  return listInteractiveObjects(revision, pages).flatMap(({ dictionary: field }) => {
-    const value = field.get('V');
-    if (!(value instanceof PdfReference || value instanceof Map)) return [];
-    const isSignatureField = revision.getInheritedValue(field, 'FT') === 'Sig';
-    if (isUnreadable(revision, value))
-      return isSignatureField ? readSignature(revision, null, field) : [];
-    const dictionary = toDictionary(revision.resolve(value));
-    const isSigned =
-      dictionary?.has('ByteRange') || (isSignatureField && dictionary?.has('Contents'));
-    return isSigned ? readSignature(revision, dictionary, field) : [];
-  });
-}
-
-/** Whether `value` refers to an object that is in use but cannot be parsed. */
-function isUnreadable(revision: Revision, value: PdfValue): boolean {
-  if (!(value instanceof PdfReference)) return false;
-  const isInUse = (revision.getEntry(value.number)?.type ?? 'free') !== 'free';
-  return isInUse && readOrNull(() => revision.getObject(value.number)) === null;
-}
-
-function getIdentity({ byteRange, contents, revision }: PdfSignature): string {
-  const { crypto } = revision.file;
-  const stored = contents?.source.subarray(contents.start, contents.end) ?? new Uint8Array();
-  return `${byteRange.join()} ${crypto.decodeLatin1(stored).toLowerCase()}`;
 }

@@ -37,8 +37,12 @@ export function readSignature(
 }
 
 /** Returns the CMS with its padding. `/Contents` is never encrypted (§7.6.2). */
-export function decodeContents({ contents }: PdfSignature): Uint8Array | null {
-  return contents && readOrNull(() => decodeString(contents));
+export function decodeContents({ contents, revision }: PdfSignature): Uint8Array | null {
+  if (!contents) return null;
+  return readOrNull(() => {
+    revision.file.budget.countScannedBytes(contents.end - contents.start);
+    return decodeString(contents);
+  });
 }
 
 /** Returns views of the two signed parts of the file; none when the byte range is not valid. */

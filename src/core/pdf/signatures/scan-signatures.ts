@@ -3,16 +3,15 @@ import type { TaskContext } from '../../context';
 import { MAX_SIGNER_COUNT } from '../../limits';
 import type { PdfFile } from '../structure/pdf-file';
 import { Revision } from '../structure/revision';
-import { findLastText, findText } from '../syntax/bytes';
+import { findLastText } from '../syntax/bytes';
 import { PdfStream, toDictionary } from '../syntax/objects';
 import { type PdfSignature, readSignature } from './pdf-signature';
 
-/** Searched without its solidus: `B` is the rarer byte in a PDF. */
 const KEY = 'ByteRange';
-const SLICE_SIZE = 2 ** 20;
+const SLICE_SIZE = 2 ** 19;
 const MAX_MATCH_COUNT = 4 * MAX_SIGNER_COUNT;
 /** `/Contents` can come before `/ByteRange`. */
-const MAX_HEADER_DISTANCE = 2 ** 20;
+const MAX_HEADER_DISTANCE = 2 ** 18;
 const MAX_HEADER_SIZE = 32;
 
 /** A signature dictionary is never compressed, so its key is in the bytes of every signed file. */
@@ -23,9 +22,14 @@ export async function findByteRangeOffsets(
   const offsets: number[] = [];
   for (let start = 0; start < bytes.length; start += SLICE_SIZE) {
     if (start > 0) await context.yieldControl?.();
-    const slice = bytes.subarray(start, start + SLICE_SIZE + KEY.length - 1);
-    for (let index = findText(slice, KEY); index >= 0; index = findText(slice, KEY, index + 1)) {
-      if (bytes[start + index - 1] !== '/'.charCodeAt(0)) continue;
+    const slice = context.crypto.decodeLatin1(
+      bytes.subarray(start, start + SLICE_SIZE + KEY.length),
+    );
+    for (
+      let index = slice.indexOf(`/${KEY}`);
+      index >= 0;
+      index = slice.indexOf(`/${KEY}`, index + 1)
+    ) {
       if (offsets.push(start + index) === MAX_MATCH_COUNT) return offsets;
     }
   }

@@ -2,10 +2,8 @@ import { PDFDocument } from '@cantoo/pdf-lib';
 
 import { appendObjects } from '../../../../dev/fixtures/pdf/append-revision';
 import { createPdf, ObjectNumber } from '../../../../dev/fixtures/pdf/create-pdf';
-import {
-  createEncryptedSignedPdf,
-  listIntegrityStatuses,
-} from '../../../../dev/fixtures/pdf/test-signatures';
+import { listIntegrityStatuses } from '../../../../dev/fixtures/pdf/list-integrity-statuses';
+import { createEncryptedSignedPdf } from '../../../../dev/fixtures/pdf/test-signatures';
 import { createVerificationContext } from '../../../../dev/pki/verification-context';
 import { nodeCrypto } from '../../../../scripts/node-crypto';
 import { verifyPdf } from '../verify-pdf';

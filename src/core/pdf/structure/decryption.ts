@@ -25,6 +25,7 @@ export interface Decryptor {
 }
 
 const KEY_DERIVATION_STEP_COUNT = 200_000;
+const DECRYPTED_BYTES_PER_STEP = 2;
 const AES_SALT = latin1fromString('sAlT');
 const MIN_KEY_SIZE = 5;
 const MAX_MD5_KEY_SIZE = 16;
@@ -45,7 +46,7 @@ export function createDecryptor(revision: Revision, encryption: PdfDictionary): 
     const method = version < 4 ? 'V2' : revision.getValue(filter, 'CFM');
     return (bytes, owner) => {
       if (!fileKey) throw createPdfError('The PDF is encrypted with a password or a certificate');
-      budget.countSteps(bytes.length);
+      budget.countSteps(bytes.length / DECRYPTED_BYTES_PER_STEP);
       return decrypt(method, fileKey, bytes, owner);
     };
   };

@@ -91,6 +91,10 @@ describe('limits', () => {
     expect(() => readValue(createPdf({ 20: '['.repeat(100_000) }))).toThrow('depth exceeds 64');
   });
 
+  test('refuses a string longer than 2 MB', () => {
+    expect(() => readValue(createPdf({ 20: `(${'a'.repeat(2 ** 21)})` }))).toThrow('exceeds');
+  });
+
   test('refuses a page tree that contains itself', async () => {
     const revision = open(createPdf({ [ObjectNumber.Pages]: '<< /Kids [2 0 R 2 0 R] >>' }));
     await expect(listPageTreeNodes(revision, { crypto: nodeCrypto })).rejects.toThrow(

@@ -4,7 +4,7 @@ import { createPdfError } from '../budget';
 import { type PdfDictionary, type PdfValue, toArray, toDictionary } from '../syntax/objects';
 import type { Revision } from './revision';
 
-const STEPS_PER_NODE = 16;
+const STEPS_PER_NODE = 24;
 
 interface PendingNode {
   value: PdfValue;

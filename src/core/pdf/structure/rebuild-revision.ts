@@ -12,7 +12,8 @@ import type { CrossReferenceEntry } from './cross-reference';
 import type { PdfFile } from './pdf-file';
 import { Revision } from './revision';
 
-const FAILED_PARSE_STEP_COUNT = 1000;
+const STEPS_PER_SCANNED_TOKEN = 12;
+const STEPS_PER_FAILED_PARSE = 1000;
 
 interface ScanResult {
   objects: IndirectObject[];
@@ -67,12 +68,13 @@ export function scanObjects(file: PdfFile, start: number, end: number): ScanResu
   const result: ScanResult = { objects: [], trailers: [] };
   const tryParsing = <Value>(parse: () => Value): Value | null => {
     const value = readOrNull(parse);
-    if (value === null) file.budget.countSteps(FAILED_PARSE_STEP_COUNT);
+    if (value === null) file.budget.countSteps(STEPS_PER_FAILED_PARSE);
     return value;
   };
 
   while (parser.peekByte() >= 0) {
-    file.budget.countSteps(1);
+    file.budget.countSteps(STEPS_PER_SCANNED_TOKEN);
+    if (parser.readKeyword('endobj') || parser.readKeyword('endstream')) continue;
     const { offset } = parser;
     if (parser.readKeyword('trailer')) {
       const trailer = toDictionary(tryParsing(() => parser.readValue()));

@@ -23,6 +23,9 @@ const END_OF_DATA = -1;
 const MAX_TOKEN_LENGTH = 4096;
 /** A shorter run of bytes is included in the fixed cost of a value. */
 const UNCOUNTED_RUN_LENGTH = 32;
+const MAX_RUN_LENGTH = 2 ** 21;
+const RUN_BYTES_PER_STEP = 2;
+const STEPS_PER_DICTIONARY = 20;
 
 export function decodeNameEscapes(name: string): string {
   if (!name.includes('#')) return name;
@@ -53,13 +56,12 @@ export class Parser {
       return byte;
     }
     let isInComment = false;
-    for (; byte !== undefined; byte = bytes[++offset]) {
+    for (; byte !== undefined && offset - this.offset <= MAX_RUN_LENGTH; byte = bytes[++offset]) {
       if (isInComment) isInComment = byte !== LINE_FEED && byte !== CARRIAGE_RETURN;
       else if (byte === PERCENT) isInComment = true;
       else if (CHARACTER_CLASSES[byte] !== WHITESPACE) break;
     }
-    if (offset > this.offset + UNCOUNTED_RUN_LENGTH)
-      this.budget.countScannedBytes(offset - this.offset);
+    if (offset > this.offset + UNCOUNTED_RUN_LENGTH) this.countRun(offset);
     this.offset = offset;
     return byte ?? END_OF_DATA;
   }
@@ -79,11 +81,14 @@ export class Parser {
     if (byte < ZERO || byte > NINE) return null;
     let { offset } = this;
     let value = 0;
-    for (; byte >= ZERO && byte <= NINE; byte = bytes[++offset] ?? END_OF_DATA) {
+    for (
+      const limit = offset + MAX_TOKEN_LENGTH;
+      byte >= ZERO && byte <= NINE && offset < limit;
+      byte = bytes[++offset] ?? END_OF_DATA
+    ) {
       value = value * 10 + byte - ZERO;
     }
-    if (offset > this.offset + UNCOUNTED_RUN_LENGTH)
-      this.budget.countScannedBytes(offset - this.offset);
+    if (offset > this.offset + UNCOUNTED_RUN_LENGTH) this.countRun(offset);
     this.offset = offset;
     return value;
   }
@@ -122,6 +127,15 @@ export class Parser {
     if (byte !== LESS_THAN) return this.readOtherValue();
     const isDictionary = this.bytes[this.offset + 1] === LESS_THAN;
     return isDictionary ? this.readDictionary(depth) : this.readHexadecimalString();
+  }
+
+  /** Accounts for a loop over the bytes from `offset` to `end`. */
+  private countRun(end: number): void {
+    this.budget.countSteps((end - this.offset) / RUN_BYTES_PER_STEP);
+    if (end - this.offset > MAX_RUN_LENGTH)
+      throw createPdfError(
+        `PDF whitespace or string at ${this.offset} exceeds ${MAX_RUN_LENGTH} bytes`,
+      );
   }
 
   private readToken(): string {
@@ -184,6 +198,7 @@ export class Parser {
   }
 
   private readDictionary(depth: number): PdfDictionary {
+    this.budget.countSteps(STEPS_PER_DICTIONARY);
     const dictionary: PdfDictionary = new Map();
     this.offset += 2;
     while (this.peekByte() !== GREATER_THAN) {
@@ -209,12 +224,14 @@ export class Parser {
   private readLiteralString(): PdfString {
     const { bytes } = this;
     let { offset } = this;
-    for (let openCount = 0; offset < bytes.length; offset++) {
+    const limit = Math.min(bytes.length, offset + MAX_RUN_LENGTH + 1);
+    for (let openCount = 0; offset < limit; offset++) {
       const byte = bytes[offset];
       if (byte === BACKSLASH) offset++;
       else if (byte === LEFT_PARENTHESIS) openCount++;
       else if (byte === RIGHT_PARENTHESIS && --openCount === 0) break;
     }
+    this.countRun(offset);
     return this.finishString(offset, false);
   }
 

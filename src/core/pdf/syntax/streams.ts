@@ -2,7 +2,7 @@ import { concatBytes } from '@noble/hashes/utils.js';
 import { Inflate } from 'fflate';
 
 import { type Budget, createPdfError } from '../budget';
-import { findText, hasTextAt, skipWhitespace } from './bytes';
+import { findText, hasTextAt, skipPadding } from './bytes';
 import {
   type PdfDictionary,
   type PdfStream,
@@ -25,9 +25,7 @@ export function measureStreamData(
   budget: Budget,
 ): number {
   if (typeof length === 'number' && length >= 0) {
-    const keywordOffset = skipWhitespace(bytes, dataStart + length);
-    budget.countScannedBytes(keywordOffset - dataStart - length);
-    if (hasTextAt(bytes, 'endstream', keywordOffset)) return length;
+    if (hasTextAt(bytes, 'endstream', skipPadding(bytes, dataStart + length))) return length;
   }
   const keywordOffset = findText(bytes, 'endstream', dataStart);
   const size = (keywordOffset < 0 ? bytes.length : keywordOffset) - dataStart;

@@ -1,0 +1,78 @@
+import { readOrNull } from '../../asn1/read-or-null';
+import { checkSignerCount } from '../../signer-limit';
+import { listInteractiveObjects } from '../structure/form';
+import type { PageTreeNode } from '../structure/page-tree';
+import type { Revision } from '../structure/revision';
+import { PdfReference, type PdfString, type PdfValue, toDictionary } from '../syntax/objects';
+import { type PdfSignature, readSignature } from './pdf-signature';
+
+/** Holds each signature once, however many fields and revisions have it or a copy of it. */
+export class SignatureSet {
+  private readonly signatures = new Map<string, PdfSignature>();
+  private readonly dictionaries = new Set<PdfSignature['dictionary']>();
+
+  private readonly indexesByString = new Map<PdfString, number>();
+  private readonly indexesByText = new Map<string, number>();
+
+  get isEmpty(): boolean {
+    return this.signatures.size === 0;
+  }
+
+  add(signature: PdfSignature): void {
+    if (this.dictionaries.has(signature.dictionary)) return;
+    this.dictionaries.add(signature.dictionary);
+    const identity = `${this.getContentsIndex(signature)} ${signature.byteRange.join()}`;
+    if (!this.signatures.has(identity)) this.signatures.set(identity, signature);
+    // Each signer can have a document timestamp.
+    checkSignerCount(this.signatures.size / 2);
+  }
+
+  /** Returns whether the form of `revision` could be read. */
+  addSignedFields(revision: Revision, pages: PageTreeNode[] = []): boolean {
+    const signatures = readOrNull(() => revision.getCatalog() && listSignedFields(revision, pages));
+    for (const signature of signatures ?? []) this.add(signature);
+    return signatures !== null && !revision.hasBrokenEntry;
+  }
+
+  listInSigningOrder(): PdfSignature[] {
+    const getOffset = ({ contents }: PdfSignature): number => contents?.start ?? 0;
+    return [...this.signatures.values()].sort(
+      (first, second) => getOffset(first) - getOffset(second),
+    );
+  }
+
+  /** Equal `/Contents` strings have the same index. Many dictionaries can share a large one. */
+  private getContentsIndex({ contents, revision }: PdfSignature): number {
+    if (!contents) return -1;
+    let index = this.indexesByString.get(contents);
+    if (index === undefined) {
+      const stored = contents.source.subarray(contents.start, contents.end);
+      const text = revision.file.crypto.decodeLatin1(stored).toLowerCase();
+      index = this.indexesByText.get(text) ?? this.indexesByText.size;
+      this.indexesByText.set(text, index);
+      this.indexesByString.set(contents, index);
+    }
+    return index;
+  }
+}
+
+function listSignedFields(revision: Revision, pages: PageTreeNode[]): PdfSignature[] {
+  return listInteractiveObjects(revision, pages).flatMap(({ dictionary: field }) => {
+    const value = field.get('V');
+    if (!(value instanceof PdfReference || value instanceof Map)) return [];
+    const isSignatureField = revision.getInheritedValue(field, 'FT') === 'Sig';
+    if (isUnreadable(revision, value))
+      return isSignatureField ? readSignature(revision, null, field) : [];
+    const dictionary = toDictionary(revision.resolve(value));
+    const isSigned =
+      dictionary?.has('ByteRange') || (isSignatureField && dictionary?.has('Contents'));
+    return isSigned ? readSignature(revision, dictionary, field) : [];
+  });
+}
+
+/** Whether `value` refers to an object that is in use but cannot be parsed. */
+function isUnreadable(revision: Revision, value: PdfValue): boolean {
+  if (!(value instanceof PdfReference)) return false;
+  const isInUse = (revision.getEntry(value.number)?.type ?? 'free') !== 'free';
+  return isInUse && readOrNull(() => revision.getObject(value.number)) === null;
+}
