@@ -127,7 +127,7 @@ export interface Attachment {
   description: string | null;
   format: string | null;
   compression: string | null;
-  /** As in the file, with its whitespace. */
+  /** Without whitespace, and not yet validated. */
   base64: string;
 }
 

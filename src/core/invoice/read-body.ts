@@ -109,6 +109,6 @@ function readAttachment(block: BlockReader): Attachment {
     description: block.readField('DescrizioneAttachment'),
     format: block.readField('FormatoAttachment'),
     compression: block.readField('AlgoritmoCompressione'),
-    base64: block.readRawText('Attachment'),
+    base64: block.readRawText('Attachment').replace(/\s+/g, ''),
   };
 }

@@ -21,13 +21,15 @@ export type UnpackedAttachment = { files: AttachedFile[] } | { failure: Attachme
 
 /** The size in bytes that `attachment` has before any decompression. */
 export function getAttachmentSize(attachment: Attachment): number {
-  return Math.floor((attachment.base64.replace(/[\s=]+/g, '').length * 3) / 4);
+  const { base64 } = attachment;
+  const paddingLength = base64.endsWith('==') ? 2 : Number(base64.endsWith('='));
+  return Math.floor(((base64.length - paddingLength) * 3) / 4);
 }
 
 /** Decodes an attachment, and extracts its files when it is a ZIP archive. */
 export function unpackAttachment(attachment: Attachment): UnpackedAttachment {
   try {
-    const bytes = fromBase64(attachment.base64.replace(/\s+/g, ''));
+    const bytes = fromBase64(attachment.base64);
     if (bytes.length === 0) return { failure: 'empty' };
     if (isZipArchive(attachment, bytes)) return extractArchive(bytes);
     return { files: [{ name: attachment.name ?? '', bytes }] };
