@@ -37,6 +37,7 @@ export function RevisionRows({ documentId, signer }: RevisionRowsProps): ReactEl
       {hasSignedVersion(signer) && (
         <ListRow
           title={t('revision.view')}
+          aria-label={t('revision.view')}
           titleColor="accent"
           leading={<Icon name="document-text-outline" color="accent" />}
           trailing={<Icon name="chevron-forward" size={18} color="textSecondary" />}

@@ -42,10 +42,10 @@ export function SignatureTab({ document, header }: SignatureTabProps): ReactElem
     );
   }
 
-  function renderItem({ item }: { item: SignerItem }): ReactElement {
+  function renderItem({ item, index }: { item: SignerItem; index: number }): ReactElement {
     const { signer, depth, section, isDeciding } = item;
     return (
-      <View style={columnStyle}>
+      <View style={[columnStyle, section && index === 0 && styles.firstSection]}>
         {section && <SectionTitle title={t(`sections.${section}`, { count: signers.length })} />}
         <View style={styles.item}>
           <IndentGuides depth={depth} />
@@ -116,6 +116,8 @@ function DocumentTimestamps({ timestamps }: { timestamps: readonly Timestamp[] }
 
 const styles = StyleSheet.create({
   list: { flexGrow: 1, paddingBottom: GUTTER },
+  // The tab bar already leaves a gap above the first title.
+  firstSection: { marginTop: -12 },
   item: { flexDirection: 'row' },
   card: { flex: 1 },
   laterCard: { marginTop: CARD_GAP },

@@ -7,7 +7,7 @@ import { CardRow } from '@/components/card';
 import { Icon } from '@/components/icon';
 import { IconTile } from '@/components/icon-tile';
 import { SpreadLine } from '@/components/spread-line';
-import { verdictAppearances, VerdictBadge } from '@/components/verdict-badge';
+import { verdictAppearances } from '@/components/verdict-badge';
 import type { Signer } from '@/core/verdict/schema';
 import { useColors } from '@/theme/colors';
 import { useLayoutTraits } from '@/theme/layout';
@@ -39,35 +39,52 @@ export function SignerHeader({
   const { t, formatDate } = translator;
   const colors = useColors();
   const { hasLargeText } = useLayoutTraits();
-  const position = describePosition(signer, signers, translator);
   const signingTime = getSigningTime(signer);
-  const captions = [
-    describeRole(signer),
-    position && [position, signingTime && formatDate(signingTime)].filter(Boolean).join(' · '),
-  ].filter(Boolean);
+  const name = describeSignerName(signer, translator);
+  const verdictLabel =
+    signer.reason === 'certificate_not_yet_valid'
+      ? t('signer.notYetValid')
+      : t(`common:verdict.${signer.verdict}`);
+  const position = describePosition(signer, signers, translator);
+  const role = describeRole(signer);
 
   const content = (
-    <CardRow style={styles.row}>
-      {!hasLargeText && <Avatar signer={signer} />}
-      <View style={styles.texts}>
-        <SpreadLine>
-          <AppText role="heading" variant="name" selectable={!onToggle} style={styles.name}>
-            {describeSignerName(signer, translator)}
-          </AppText>
-          {signer.reason === 'certificate_not_yet_valid' ? (
-            <Badge label={t('signer.notYetValid')} {...verdictAppearances.expired} />
-          ) : (
-            <VerdictBadge verdict={signer.verdict} />
+    <CardRow style={styles.header}>
+      <View style={styles.identity}>
+        {!hasLargeText && <Avatar signer={signer} />}
+        <View style={styles.texts}>
+          <SpreadLine>
+            <AppText
+              role="heading"
+              variant="name"
+              selectable={!onToggle}
+              style={styles.wrappingText}
+            >
+              {name}
+            </AppText>
+            <Badge label={verdictLabel} {...verdictAppearances[signer.verdict]} />
+          </SpreadLine>
+          {role && (
+            <AppText variant="label" color="textSecondary">
+              {role}
+            </AppText>
           )}
-        </SpreadLine>
-        {captions.map((caption, index) => (
-          <AppText key={index} variant="label" color="textSecondary">
-            {caption}
-          </AppText>
-        ))}
+        </View>
       </View>
       {onToggle && (
-        <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} color="textSecondary" />
+        <View style={styles.toggleLine}>
+          <SpreadLine style={styles.position}>
+            <AppText variant="labelStrong" color="textSecondary" style={styles.wrappingText}>
+              {position}
+            </AppText>
+            {signingTime && (
+              <AppText variant="label" color="textSecondary">
+                {formatDate(signingTime)}
+              </AppText>
+            )}
+          </SpreadLine>
+          <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} color="accent" />
+        </View>
       )}
     </CardRow>
   );
@@ -75,6 +92,7 @@ export function SignerHeader({
   return (
     <Pressable
       role="button"
+      aria-label={[name, verdictLabel, role, position].filter(Boolean).join(', ')}
       aria-expanded={isExpanded}
       accessibilityHint={t(isExpanded ? 'signer.hideDetails' : 'signer.showDetails')}
       onPress={onToggle}
@@ -92,7 +110,10 @@ function Avatar({ signer }: { signer: Signer }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
-  texts: { flex: 1, gap: 2 },
-  name: { flexShrink: 1 },
+  header: { gap: 10 },
+  identity: { flexDirection: 'row', gap: 12 },
+  toggleLine: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  position: { flex: 1, rowGap: 0 },
+  texts: { flex: 1, justifyContent: 'center', gap: 2 },
+  wrappingText: { maxWidth: '100%' },
 });

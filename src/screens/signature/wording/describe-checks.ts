@@ -85,10 +85,12 @@ function describeValidity(signer: Signer, currentTime: Date, translator: Transla
   }
   if (!getSigningTime(signer)) {
     const description = t('reasons.undated', { date: formatDate(signer.verificationTime) });
-    return [{ status: 'passed', title: t('checks.validity.validUndated'), description }];
+    return [{ status: 'passed', title: t('checks.validity.withinDates'), description }];
   }
 
-  const passed: Finding = { status: 'passed', title: t('checks.validity.valid') };
+  // A revoked or untrusted certificate is never called valid, whatever its dates.
+  const key = signer.verdict === 'valid' ? 'valid' : 'withinDates';
+  const passed: Finding = { status: 'passed', title: t(`checks.validity.${key}`) };
   if (currentTime <= new Date(certificate.notAfter)) return [passed];
   const date = formatDate(certificate.notAfter);
   // Strings from toISOString compare in time order.

@@ -36,14 +36,13 @@ export function describeLevel(signer: Signer, { t }: Translator): string {
     : t(`level.${type}.qualifiedCertificate`);
 }
 
-/** Where the signature is among `signers`. Null for the only signature of a document. */
+/** Where the signature is among `signers`. */
 export function describePosition(
   signer: Signer,
   signers: readonly Signer[],
   translator: Translator,
-): string | null {
+): string {
   const { t } = translator;
-  if (signers.length === 1) return null;
   const parent = signers.find(({ id }) => id === signer.parentId);
   if (parent) {
     return t('position.countersignature', { name: describeSignerName(parent, translator) });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatters, type Formatters } from '@/i18n/formatters';
 
-export const NAMESPACES = ['signature', 'certificate'] as const;
+export const NAMESPACES = ['signature', 'certificate', 'common'] as const;
 
 /** What a wording function needs to turn stored codes into text in one language. */
 export interface Translator extends Formatters {
