@@ -29,6 +29,7 @@ export const textStyles = {
   label: { fontFamily: 'Inter_400Regular', fontSize: 13, lineHeight: 18 },
   badge: { fontFamily: 'Inter_600SemiBold', fontSize: 12, lineHeight: 16 },
   code: { fontFamily: 'JetBrainsMono_400Regular', fontSize: 14, lineHeight: 20 },
+  codeSmall: { fontFamily: 'JetBrainsMono_400Regular', fontSize: 13, lineHeight: 20 },
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof textStyles;

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { IconButton } from '@/components/icon-button';
 import { useColors } from '@/theme/colors';
-import { BUTTON_HEIGHT } from '@/theme/layout';
+import { BUTTON_HEIGHT, useLayoutTraits } from '@/theme/layout';
 
 interface PageControlsProps {
   /** Starts at 1. */
@@ -22,12 +22,14 @@ export function PageControls({
 }: PageControlsProps): ReactElement {
   const { t } = useTranslation('document');
   const colors = useColors();
+  const isFloating = useLayoutTraits().isShort;
   return (
     <View
       style={[
         styles.pill,
         onSelectPage && styles.pillWithButtons,
         { backgroundColor: colors.fill },
+        isFloating && { backgroundColor: colors.surface, boxShadow: `0 1px 4px ${colors.scrim}` },
       ]}
     >
       {onSelectPage && (

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/button';
 import { ScreenFooter } from '@/components/screen';
-import { GUTTER, useLayoutTraits } from '@/theme/layout';
+import { columnStyle, useLayoutTraits } from '@/theme/layout';
 
 interface ViewerFooterProps {
   pageControls?: ReactElement | null;
@@ -16,7 +16,12 @@ export function ViewerFooter({ pageControls, onExport }: ViewerFooterProps): Rea
   const { isCompact, isShort } = useLayoutTraits();
 
   // A short window has no height to spare, and the screen's header has an Export button too.
-  if (isShort) return pageControls ? <View style={styles.floating}>{pageControls}</View> : null;
+  if (isShort)
+    return pageControls ? (
+      <View style={[columnStyle, styles.floating]}>
+        <View style={styles.inset}>{pageControls}</View>
+      </View>
+    ) : null;
   if (!pageControls && !onExport) return null;
   return (
     <ScreenFooter>
@@ -38,6 +43,11 @@ export function ViewerFooter({ pageControls, onExport }: ViewerFooterProps): Rea
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: 10 },
+  inset: { alignSelf: 'flex-start', margin: 8 },
   button: { flexGrow: 1 },
-  floating: { position: 'absolute', left: GUTTER + 8, bottom: 8 },
+  floating: {
+    position: 'absolute',
+    bottom: 0,
+    pointerEvents: 'box-none',
+  },
 });

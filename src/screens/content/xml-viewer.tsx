@@ -2,7 +2,7 @@ import { memo, useCallback, type ReactElement } from 'react';
 import { FlatList, StyleSheet, Text, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
-import type { XmlLine, XmlTokenType } from '@/core/xml/indent-xml';
+import type { XmlLine, XmlToken, XmlTokenType } from '@/core/xml/indent-xml';
 import { useServices } from '@/services/services-context';
 import { readXmlLines } from '@/stores/documents/read-content';
 import { useAsync } from '@/stores/use-async';
@@ -44,7 +44,7 @@ export function XmlViewer({ path, header, onExport }: ViewerProps): ReactElement
         renderItem={({ item, index }) => (
           <XmlRow line={item} isFirst={index === 0} isLast={index === lines.length - 1} />
         )}
-        ListHeaderComponent={header}
+        ListHeaderComponent={header ?? undefined}
         initialNumToRender={INITIAL_LINE_COUNT}
         maxToRenderPerBatch={INITIAL_LINE_COUNT}
         windowSize={WINDOW_SCREEN_COUNT}
@@ -54,6 +54,12 @@ export function XmlViewer({ path, header, onExport }: ViewerProps): ReactElement
       <ViewerFooter onExport={onExport} />
     </View>
   );
+}
+
+/** Text has no break opportunity before an end tag, and would otherwise wrap inside its name. */
+function splitBeforeEndTag(tokens: readonly XmlToken[]): (readonly XmlToken[])[] {
+  const hasEndTag = tokens.length > 1 && tokens.at(-1)?.text.startsWith('</');
+  return hasEndTag ? [tokens.slice(0, -1), tokens.slice(-1)] : [tokens];
 }
 
 interface XmlRowProps {
@@ -76,13 +82,15 @@ const XmlRow = memo(function XmlRow({ line, isFirst, isLast }: XmlRowProps): Rea
           { backgroundColor: colors.surface, paddingLeft },
         ]}
       >
-        <AppText variant="code" selectable style={styles.text}>
-          {line.tokens.map(({ type, text }, index) => (
-            <Text key={index} style={{ color: colors[tokenColors[type]] }}>
-              {text}
-            </Text>
-          ))}
-        </AppText>
+        {splitBeforeEndTag(line.tokens).map((tokens, partIndex) => (
+          <AppText key={partIndex} variant="codeSmall" selectable style={styles.text}>
+            {tokens.map(({ type, text }, index) => (
+              <Text key={index} style={{ color: colors[tokenColors[type]] }}>
+                {text}
+              </Text>
+            ))}
+          </AppText>
+        ))}
       </View>
     </View>
   );
@@ -90,7 +98,7 @@ const XmlRow = memo(function XmlRow({ line, isFirst, isLast }: XmlRowProps): Rea
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
-  row: { paddingRight: 12 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', paddingRight: 12 },
   firstRow: {
     paddingTop: GUTTER,
     borderTopLeftRadius: CARD_RADIUS,
@@ -102,5 +110,5 @@ const styles = StyleSheet.create({
     borderBottomRightRadius: CARD_RADIUS,
   },
   // The font's ligatures would merge characters such as `</` and `-->`.
-  text: { fontSize: 13, fontVariant: ['no-contextual'] },
+  text: { maxWidth: '100%', fontVariant: ['no-contextual'] },
 });

@@ -81,7 +81,7 @@ function DocumentTabs({ document, requestedTab }: DocumentTabsProps): ReactEleme
         />
       </View>
       <View style={styles.panels}>
-        <TabPanel isSelected={selectedTab === 'content'}>
+        <TabPanel testID="content-panel" isSelected={selectedTab === 'content'}>
           <ContentViewer
             documentId={id}
             path={getContentPath(document)}

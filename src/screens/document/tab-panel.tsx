@@ -7,13 +7,15 @@ import { StyleSheet, View } from 'react-native';
  */
 export function TabPanel({
   isSelected,
+  testID,
   children,
-}: PropsWithChildren<{ isSelected: boolean }>): ReactElement | null {
+}: PropsWithChildren<{ isSelected: boolean; testID?: string }>): ReactElement | null {
   const [wasSelected, setWasSelected] = useState(isSelected);
   if (isSelected && !wasSelected) setWasSelected(true);
   if (!wasSelected) return null;
   return (
     <View
+      testID={testID}
       role="tabpanel"
       aria-hidden={!isSelected}
       collapsable={false}
