@@ -1,3 +1,4 @@
+import { jest } from '@jest/globals';
 import { act, configure, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 
@@ -6,8 +7,11 @@ import { launchApp } from '@/launch-app';
 import { createSample, type SampleId } from '../samples/create-samples';
 import { createTestDevice, type TestDevice, type TestFile } from './test-device';
 
+// expo-router installs Reanimated's mock, which lacks the listeners that Swipeable registers.
+jest.dontMock('react-native-reanimated');
+
 // The timeout is in fake time, which renderRouter installs.
-configure({ asyncUtilTimeout: 15_000 });
+configure({ asyncUtilTimeout: 5000 });
 
 /** Starts the real routes on `device`, and waits for Home. */
 export async function renderApp(device: TestDevice = createTestDevice()): Promise<TestDevice> {

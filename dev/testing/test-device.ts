@@ -104,6 +104,6 @@ export function createTestDevice(
       offeredFiles.set(uri, bytes);
       return { uri, name: fileName };
     },
-    shareFile: (file) => incomingFileListener?.(file),
+    shareFile: (file) => void incomingFileListener?.(file),
   };
 }
