@@ -61,3 +61,39 @@ export async function waitForPdfPage(page: Page): Promise<void> {
     page.locator('canvas[data-rendered]').filter({ visible: true }).first(),
   ).toBeVisible();
 }
+
+export async function pressButton(page: Page, name: string | RegExp): Promise<void> {
+  await page.getByRole('button', { name, exact: true }).filter({ visible: true }).first().click();
+}
+
+/** Chooses `file` in the picker that the "Open file" button opens. */
+export async function pickFile(page: Page, file: PickedFile | SampleId): Promise<void> {
+  const chooser = page.waitForEvent('filechooser');
+  await pressButton(page, 'Open file');
+  const pickedFile = typeof file === 'string' ? readSample(file) : file;
+  await (await chooser).setFiles({ ...pickedFile, mimeType: 'application/octet-stream' });
+}
+
+export async function swipeRow(page: Page, name: RegExp): Promise<void> {
+  const row = page.getByRole('button', { name }).first();
+  await row.hover();
+  const box = await row.boundingBox();
+  if (!box) throw new Error(`Row ${name} has no bounding box`);
+  await page.mouse.down();
+  await page.mouse.move(box.x + box.width / 2 - 110, box.y + box.height / 2, { steps: 12 });
+  await page.mouse.up();
+}
+
+/** The paths in the preview's stand-in for the sandbox. */
+export function listSandboxPaths(page: Page): Promise<IDBValidKey[]> {
+  return page.evaluate(
+    () =>
+      new Promise((resolve) => {
+        const opening = indexedDB.open('keyval-store');
+        opening.onsuccess = () => {
+          const request = opening.result.transaction('keyval').objectStore('keyval').getAllKeys();
+          request.onsuccess = () => resolve(request.result);
+        };
+      }),
+  );
+}
