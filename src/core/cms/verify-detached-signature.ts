@@ -1,5 +1,6 @@
 import { createBerError } from '../asn1/ber';
 import { areBytesEqual } from '../bytes';
+import type { Certificate } from '../certificate/parse-certificate';
 import type { VerificationContext } from '../context';
 import { computeDigest } from '../crypto/compute-digest';
 import type { SignatureEvidence } from '../verdict/evidence';
@@ -9,16 +10,20 @@ import { joinContent } from './join-content';
 import { parseSignedData, type SignedData } from './signed-data';
 import { verifySigners } from './verify-signers';
 
-function parseSignature(cmsBytes: Uint8Array): SignedData {
+function parseSignature(
+  cmsBytes: Uint8Array,
+  extraCertificates: readonly Certificate[],
+): SignedData {
   const signedData = parseSignedData(cmsBytes);
   if (signedData.contentType === ContentType.TimestampInfo) {
     throw createBerError('cmsBytes is a timestamp token, expected a signature');
   }
-  return signedData;
+  return { ...signedData, certificates: [...signedData.certificates, ...extraCertificates] };
 }
 
 /**
  * Verifies the signers of `cmsBytes` over the concatenation of `contentParts`.
+ * `extraCertificates` serve a signer or timestamp authority whose certificate the CMS omits.
  * Throws `malformed_input` when `cmsBytes` cannot be read.
  */
 export async function verifyDetachedSignature(
@@ -26,8 +31,14 @@ export async function verifyDetachedSignature(
   contentParts: readonly Uint8Array[],
   location: SignatureLocation,
   context: VerificationContext,
+  extraCertificates: readonly Certificate[] = [],
 ): Promise<SignatureEvidence[]> {
-  return verifySigners(parseSignature(cmsBytes), contentParts, location, context);
+  return verifySigners(
+    parseSignature(cmsBytes, extraCertificates),
+    contentParts,
+    location,
+    context,
+  );
 }
 
 /**
@@ -39,8 +50,9 @@ export async function verifySha1Signature(
   contentParts: readonly Uint8Array[],
   location: SignatureLocation,
   context: VerificationContext,
+  extraCertificates: readonly Certificate[] = [],
 ): Promise<SignatureEvidence[]> {
-  const signedData = parseSignature(cmsBytes);
+  const signedData = parseSignature(cmsBytes, extraCertificates);
   const { contentChunks } = signedData;
   const digest = await computeDigest('sha1', contentParts, context);
   const signedDigest = contentChunks

@@ -4,7 +4,7 @@ import { createCrl } from '../../../dev/fixtures/cms/crl';
 import { createOcspResponse } from '../../../dev/fixtures/cms/ocsp';
 import { signCms } from '../../../dev/fixtures/cms/sign-cms';
 import { SIGNING_TIME } from '../../../dev/fixtures/cms/signer-info';
-import { TIMESTAMP_TIME } from '../../../dev/fixtures/cms/timestamp';
+import { TIMESTAMP_TIME, timestampWith } from '../../../dev/fixtures/cms/timestamp';
 import { appendObjects } from '../../../dev/fixtures/pdf/append-revision';
 import {
   appendText,
@@ -15,14 +15,19 @@ import {
 import { addValidationData } from '../../../dev/fixtures/pdf/sign-pdf';
 import { listIntegrityStatuses } from '../../../dev/fixtures/pdf/list-integrity-statuses';
 import { addSignature, addTimestamp } from '../../../dev/fixtures/pdf/test-signatures';
-import { qualifiedCa, unlistedTimestampAuthority } from '../../../dev/pki/authorities';
-import { lawyer } from '../../../dev/pki/signers';
+import {
+  qualifiedCa,
+  timestampAuthority,
+  unlistedTimestampAuthority,
+} from '../../../dev/pki/authorities';
+import { lawyer, notary } from '../../../dev/pki/signers';
 import { createVerificationContext } from '../../../dev/pki/verification-context';
 import { verifyPdf } from './verify-pdf';
 
 const verify = (pdf) => verifyPdf(pdf, createVerificationContext());
 const verifyFirstSigner = async (pdf) => (await verify(pdf)).signatures[0];
-const signSha1Digest = (content) => signCms(createHash('sha1').update(content).digest());
+const signSha1Digest = (content, options) =>
+  signCms(createHash('sha1').update(content).digest(), options);
 
 describe('signers', () => {
   test('finds nothing in an unsigned PDF', async () => {
@@ -178,6 +183,25 @@ describe('document security store', () => {
     });
     const { embeddedCertificates } = await verifyFirstSigner(pdf);
     expect(embeddedCertificates.map(({ der }) => der)).toEqual([lawyer.der, qualifiedCa.der]);
+  });
+
+  test.each([
+    ['ETSI.CAdES.detached', (content) => signCms(content, { isDetached: true, certificates: [] })],
+    ['adbe.pkcs7.sha1', (content) => signSha1Digest(content, { certificates: [] })],
+  ])('supplies the certificate that an %s signer omits', async (subFilter, sign) => {
+    const signed = await addSignature(createPdf(), { subFilter, sign });
+    const pdf = await addValidationData(signed, { certificates: [notary.der, lawyer.der] });
+    expect(await verifyFirstSigner(pdf)).toMatchObject({
+      integrity: 'intact',
+      signerCertificate: { der: lawyer.der },
+    });
+  });
+
+  test('supplies the certificate that a signature timestamp omits', async () => {
+    const timestamp = timestampWith({ certificates: [] });
+    const signed = await addSignature(createPdf(), {}, { timestamp });
+    const pdf = await addValidationData(signed, { certificates: [timestampAuthority.der] });
+    expect((await verifyFirstSigner(pdf)).timestamps).toMatchObject([{ status: 'verified' }]);
   });
 
   test('adds its CRLs and OCSP responses to the revocation data', async () => {

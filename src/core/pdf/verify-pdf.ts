@@ -71,7 +71,7 @@ export async function verifyPdf(
           }
         : {
             ...entry,
-            signers: await verifySigners(entry, signerCount + 1, context),
+            signers: await verifySigners(entry, signerCount + 1, validationData, context),
             timestamp: null,
           },
     );
@@ -107,6 +107,7 @@ async function verifyTimestamp(
 async function verifySigners(
   { signature, signedLength }: LocatedSignature,
   signatureNumber: number,
+  { certificates }: ValidationData,
   context: VerificationContext,
 ): Promise<SignatureEvidence[]> {
   const { bytes } = signature.revision.file;
@@ -121,7 +122,10 @@ async function verifySigners(
   const verify = subFilter === 'adbe.pkcs7.sha1' ? verifySha1Signature : verifyDetachedSignature;
   const cms = decodeContents(signature);
   const signers =
-    cms && (await catchUnreadable(verify(cms, listSignedParts(signature), location, context)));
+    cms &&
+    (await catchUnreadable(
+      verify(cms, listSignedParts(signature), location, context, certificates),
+    ));
   if (signers?.length) return signers;
   return [
     {
@@ -160,7 +164,7 @@ function completeEvidence(
   );
   const { location } = signer;
   return {
-    ...addValidationData(signer, validationData),
+    ...addRevocationData(signer, validationData),
     location:
       location.type === 'pdf'
         ? { ...location, laterChanges: laterChanges?.permittedTypes ?? [] }
@@ -171,12 +175,11 @@ function completeEvidence(
   };
 }
 
-function addValidationData(signer: SignatureEvidence, data: ValidationData): SignatureEvidence {
+function addRevocationData(signer: SignatureEvidence, data: ValidationData): SignatureEvidence {
   return {
     ...signer,
-    embeddedCertificates: [...signer.embeddedCertificates, ...data.certificates],
     revocationData: mergeRevocationData([signer.revocationData, data]),
-    countersignatures: signer.countersignatures.map((other) => addValidationData(other, data)),
+    countersignatures: signer.countersignatures.map((other) => addRevocationData(other, data)),
   };
 }
 
