@@ -8,6 +8,7 @@ import {
   type ReactElement,
 } from 'react';
 import { I18nextProvider } from 'react-i18next';
+import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 
 import { createI18n, selectLanguage } from '@/i18n/create-i18n';
@@ -35,6 +36,15 @@ function AppProviders({
   useLayoutEffect(() => {
     void i18n.changeLanguage(language);
   }, [i18n, language]);
+
+  // A certificate can expire during the days that the app spends in the background.
+  useEffect(() => {
+    const { refreshStaleDocuments } = stores.documents.getState();
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'active') refreshStaleDocuments().catch(() => undefined);
+    });
+    return () => subscription.remove();
+  }, [stores]);
 
   useEffect(
     () => services.subscribeToIncomingFiles(stores.imports.getState().importFile),

@@ -4,11 +4,17 @@ import type { FileStore } from '@/services/file-store';
 import type { Services } from '@/services/services';
 
 import { parseStoredJson } from '../parse-stored-json';
+import { createYieldControl } from '../task-queue';
 import { getContentPath, getRecordPath, getSourcePath } from './paths';
-import { storedDocumentSchema, type DocumentSource, type StoredDocument } from './schema';
-import { createVerificationKey } from './verdict-staleness';
+import {
+  createHistoryEntry,
+  storedDocumentSchema,
+  type DocumentSource,
+  type StoredDocument,
+} from './schema';
+import { createStalenessTest, createVerificationKey } from './verdict-staleness';
 
-export interface VerifiedDocument {
+interface VerifiedDocument {
   document: StoredDocument;
   content: Uint8Array;
 }
@@ -36,8 +42,8 @@ export async function readDocument(files: FileStore, id: string): Promise<Stored
   return parseStoredJson(storedDocumentSchema, await files.readText(getRecordPath(id)));
 }
 
-/** Writes the record last, so that a record never refers to content that is not there. */
-export async function writeDocument(
+/** Call it before `writeRecord`, so that a record never refers to content that is not there. */
+export async function writeContent(
   files: FileStore,
   { document, content }: VerifiedDocument,
   previousDocument: StoredDocument | null,
@@ -48,5 +54,38 @@ export async function writeDocument(
     (previousDocument?.inspection.innerSha256 === document.inspection.innerSha256 &&
       getContentPath(previousDocument) === contentPath);
   if (!isContentStored) await files.writeFile(contentPath, content);
-  await files.writeFile(getRecordPath(document.source.id), JSON.stringify(document));
+}
+
+export function writeRecord(files: FileStore, document: StoredDocument): Promise<void> {
+  return files.writeFile(getRecordPath(document.source.id), JSON.stringify(document));
+}
+
+/** Verifies a stored source again, and stores its content. The caller writes the record. */
+export async function reverifySource(
+  services: Services,
+  source: DocumentSource,
+  trustLists: readonly TrustList[],
+  previousDocument: StoredDocument | null,
+): Promise<StoredDocument> {
+  const bytes = await services.files.readBytes(getSourcePath(source.id));
+  const yieldControl = createYieldControl();
+  const verified = await verifySource(services, { source, bytes, trustLists, yieldControl });
+  await writeContent(services.files, verified, previousDocument);
+  return verified.document;
+}
+
+/** The stored document, verified again when its verdict is out of date. */
+export async function readCurrentDocument(
+  services: Services,
+  source: DocumentSource,
+  trustLists: readonly TrustList[],
+): Promise<StoredDocument> {
+  const storedDocument = await readDocument(services.files, source.id);
+  const isStale = createStalenessTest(trustLists, services.getCurrentTime());
+  if (storedDocument && !isStale(createHistoryEntry(storedDocument))) return storedDocument;
+
+  const document = await reverifySource(services, source, trustLists, storedDocument);
+  // A full disk must not keep the document closed. The old record stays out of date.
+  await writeRecord(services.files, document).catch(() => undefined);
+  return document;
 }

@@ -121,6 +121,15 @@ describe('launch', () => {
     expect(getEntries(await launchTestStores(device))).toEqual(getEntries(stores));
   });
 
+  test('rebuilds an index whose read fails', async () => {
+    const { device, stores } = await launchWithFiles(procura, verbale);
+    const { files } = device.services;
+    const { readText } = files;
+    files.readText = (path) =>
+      path === INDEX_PATH ? Promise.reject(new Error('Invalid UTF-8')) : readText(path);
+    expect(getEntries(await launchTestStores(device))).toEqual(getEntries(stores));
+  });
+
   test('recovers a document that was stored without reaching the index', async () => {
     const { device, stores } = await launchWithFiles(procura);
     failWrites(device, 'index.json');
@@ -133,6 +142,20 @@ describe('launch', () => {
     device.sandbox.set(getSourcePath('interrupted'), procura.bytes);
     await launchTestStores(device);
     expect(device.sandbox.size).toBe(0);
+  });
+
+  test('restores the history although an interrupted import cannot be removed', async () => {
+    const { device } = await launchWithFiles(procura);
+    device.sandbox.set(getSourcePath('interrupted'), procura.bytes);
+    jest.spyOn(device.services.files, 'remove').mockRejectedValue(new Error('EIO'));
+    expect(getEntries(await launchTestStores(device))).toHaveLength(1);
+  });
+
+  test('removes the incoming copy of an interrupted import', async () => {
+    const device = createTestDevice();
+    const removeIncomingCopies = jest.spyOn(device.services.files, 'removeIncomingCopies');
+    await launchTestStores(device);
+    expect(removeIncomingCopies).toHaveBeenCalled();
   });
 
   test('completes a deletion that was interrupted before the files were removed', async () => {

@@ -4,13 +4,13 @@ import type { TrustList } from '@/core/trust-list/schema';
 import type { Signer } from '@/core/verdict/schema';
 import type { Services } from '@/services/services';
 
-import { createYieldControl, yieldToEventLoop, type TaskQueue } from '../task-queue';
-import { readDocument, verifySource, writeDocument } from './document-files';
+import { yieldToEventLoop, type TaskQueue } from '../task-queue';
+import { readCurrentDocument, readDocument, reverifySource, writeRecord } from './document-files';
 import { loadHistory, saveHistory, sortNewestFirst } from './history-index';
 import { importSource, type ImportRequest } from './import-source';
-import { DOCUMENTS_DIRECTORY, getDocumentDirectory, getRecordPath, getSourcePath } from './paths';
+import { DOCUMENTS_DIRECTORY, getDocumentDirectory, getRecordPath } from './paths';
 import { createHistoryEntry, type HistoryEntry, type StoredDocument } from './schema';
-import { createVerificationKey, isVerdictCurrent } from './verdict-staleness';
+import { createStalenessTest } from './verdict-staleness';
 
 /** Stale documents are refreshed in batches, so that Home and the index change once a batch. */
 const REFRESH_BATCH_SIZE = 25;
@@ -19,7 +19,7 @@ export interface DocumentsState {
   status: 'loading' | 'ready' | 'failed';
   /** Newest first. */
   entries: HistoryEntry[];
-  /** The document that was last imported or opened. */
+  /** The document that was last imported or opened. Null if its verdict cannot be renewed. */
   openedDocument: StoredDocument | null;
   load(): Promise<void>;
   /** Resolves with the document's id. */
@@ -27,6 +27,7 @@ export interface DocumentsState {
   /** Sets `openedDocument`, after verifying it again if its verdict is out of date. */
   openDocument(id: string): Promise<void>;
   reverifyDocument(id: string): Promise<{ hasChanged: boolean }>;
+  /** Verifies every document whose verdict is out of date, starting with `openedDocument`. */
   refreshStaleDocuments(): Promise<void>;
   deleteDocument(id: string): Promise<void>;
   clearHistory(): Promise<void>;
@@ -54,9 +55,8 @@ export function createDocumentsStore(
       return entry;
     }
 
-    async function createStalenessTest(): Promise<(entry: HistoryEntry) => boolean> {
-      const verificationKey = createVerificationKey(await getTrustLists());
-      return (entry) => !isVerdictCurrent(entry, verificationKey, services.getCurrentTime());
+    async function getStalenessTest(): Promise<(entry: HistoryEntry) => boolean> {
+      return createStalenessTest(await getTrustLists(), services.getCurrentTime());
     }
 
     async function setEntries(entries: HistoryEntry[]): Promise<void> {
@@ -66,6 +66,7 @@ export function createDocumentsStore(
 
     /** Puts `documents` in the history, in place of their earlier versions. */
     async function publishDocuments(documents: StoredDocument[]): Promise<void> {
+      if (documents.length === 0) return;
       const documentsById = new Map(documents.map((document) => [document.source.id, document]));
       const { entries, openedDocument } = get();
       const reopenedDocument = openedDocument && documentsById.get(openedDocument.source.id);
@@ -74,42 +75,48 @@ export function createDocumentsStore(
       await setEntries(sortNewestFirst([...documents.map(createHistoryEntry), ...otherEntries]));
     }
 
-    async function verifyAgain(
-      id: string,
-      previous: StoredDocument | null,
-    ): Promise<StoredDocument> {
-      const verified = await verifySource(services, {
-        source: getEntry(id).source,
-        bytes: await files.readBytes(getSourcePath(id)),
-        trustLists: await getTrustLists(),
-        yieldControl: createYieldControl(),
-      });
-      await writeDocument(files, verified, previous);
-      return verified.document;
+    async function loadOpenedDocument(id: string): Promise<void> {
+      const entry = getEntry(id);
+      const isStale = await getStalenessTest();
+      const isOpened = get().openedDocument?.source.id === id;
+      if (isOpened && !isStale(entry)) return;
+      try {
+        const document = await readCurrentDocument(services, entry.source, await getTrustLists());
+        set({ openedDocument: document });
+        if (isStale(entry) || entry.verdict !== document.inspection.verdict) {
+          await publishDocuments([document]);
+        }
+      } catch (error) {
+        if (isOpened) set({ openedDocument: null });
+        throw error;
+      }
     }
 
-    /** The stored document, verified again when its verdict is out of date. */
-    async function readCurrentDocument(id: string): Promise<StoredDocument> {
-      const isStale = await createStalenessTest();
-      const document = await readDocument(files, id);
-      return document && !isStale(createHistoryEntry(document))
-        ? document
-        : verifyAgain(id, document);
+    async function refreshOpenedDocument(): Promise<void> {
+      const { openedDocument } = get();
+      if (openedDocument) await loadOpenedDocument(openedDocument.source.id);
     }
 
     async function refreshBatch(ids: string[]): Promise<void> {
-      const refreshed: StoredDocument[] = [];
+      const documentsByEntry = new Map<HistoryEntry, StoredDocument>();
+      async function refreshDocument(id: string): Promise<void> {
+        const entry = getEntry(id);
+        const document = await readCurrentDocument(services, entry.source, await getTrustLists());
+        documentsByEntry.set(entry, document);
+      }
+
       for (const id of ids) {
         await yieldToEventLoop();
         // A document that fails keeps its "To verify" badge, and reports the error when opened.
-        const document = await queue.run(() => readCurrentDocument(id)).catch(() => null);
-        if (document) refreshed.push(document);
+        await queue.run(() => refreshDocument(id)).catch(() => undefined);
       }
-      await queue.run(() => {
-        // Between two tasks, a document can be deleted or imported again.
-        const isUnchanged = ({ source }: StoredDocument): boolean =>
-          findEntry(source.id)?.source.importedAt === source.importedAt;
-        return publishDocuments(refreshed.filter(isUnchanged));
+      await queue.run(async () => {
+        // Between two tasks, an entry can be deleted or replaced, and a newer list can arrive.
+        const isStale = await getStalenessTest();
+        const documents = get().entries.flatMap((entry) => documentsByEntry.get(entry) ?? []);
+        await publishDocuments(
+          documents.filter((document) => !isStale(createHistoryEntry(document))),
+        );
       });
     }
 
@@ -137,23 +144,15 @@ export function createDocumentsStore(
           return document.source.id;
         }),
 
-      openDocument: (id) =>
-        runTask(async () => {
-          const entry = getEntry(id);
-          const isStale = await createStalenessTest();
-          if (get().openedDocument?.source.id === id && !isStale(entry)) return;
-          const document = await readCurrentDocument(id);
-          set({ openedDocument: document });
-          if (isStale(entry) || entry.verdict !== document.inspection.verdict) {
-            await publishDocuments([document]);
-          }
-        }),
+      openDocument: (id) => runTask(() => loadOpenedDocument(id)),
 
       reverifyDocument: (id) =>
         runTask(async () => {
           await yieldToEventLoop();
           const previous = await readDocument(files, id);
-          const document = await verifyAgain(id, previous);
+          const { source } = getEntry(id);
+          const document = await reverifySource(services, source, await getTrustLists(), previous);
+          await writeRecord(files, document);
           await publishDocuments([document]);
           const previousOutcomes = serializeOutcomes(previous?.inspection.signers ?? []);
           return {
@@ -162,7 +161,8 @@ export function createDocumentsStore(
         }),
 
       async refreshStaleDocuments() {
-        const isStale = await createStalenessTest();
+        await queue.run(refreshOpenedDocument).catch(() => undefined);
+        const isStale = await getStalenessTest();
         const staleIds = get()
           .entries.filter(isStale)
           .map(({ source }) => source.id);

@@ -25,7 +25,8 @@ export async function saveHistory(files: FileStore, entries: HistoryEntry[]): Pr
 
 /** Reads the index, and reconciles it with the document directories. */
 export async function loadHistory(files: FileStore): Promise<HistoryEntry[]> {
-  const index = parseStoredJson(historyIndexSchema, await files.readText(INDEX_PATH));
+  const indexText = await files.readText(INDEX_PATH).catch(() => null);
+  const index = parseStoredJson(historyIndexSchema, indexText);
   const indexedEntries = new Map(index?.entries.map((entry) => [entry.source.id, entry]));
 
   const entries: HistoryEntry[] = [];
@@ -44,8 +45,8 @@ export async function loadHistory(files: FileStore): Promise<HistoryEntry[]> {
 async function recoverEntry(files: FileStore, id: string): Promise<HistoryEntry | null> {
   const recordText = await files.readText(getRecordPath(id));
   if (recordText === null) {
-    // An import or a deletion was interrupted.
-    await files.remove(getDocumentDirectory(id));
+    // An import or a deletion was interrupted. After a failure, the next launch tries again.
+    await files.remove(getDocumentDirectory(id)).catch(() => undefined);
     return null;
   }
   const document = parseStoredJson(storedDocumentSchema, recordText);

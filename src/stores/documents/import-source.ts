@@ -6,7 +6,7 @@ import type { IncomingFile } from '@/services/file-store';
 import type { Services } from '@/services/services';
 
 import { createYieldControl } from '../task-queue';
-import { readDocument, verifySource, writeDocument } from './document-files';
+import { readDocument, verifySource, writeContent, writeRecord } from './document-files';
 import { getDocumentDirectory, getSourcePath } from './paths';
 import type { HistoryEntry, StoredDocument } from './schema';
 
@@ -51,7 +51,8 @@ export async function importSource(
     const id = (await findDuplicateId(services, verified.document, bytes, entries)) ?? newId;
     const document = { ...verified.document, source: { ...source, id } };
     await yieldControl();
-    await writeDocument(files, { ...verified, document }, await readDocument(files, id));
+    await writeContent(files, { ...verified, document }, await readDocument(files, id));
+    await writeRecord(files, document);
     storedId = id;
     return document;
   } finally {

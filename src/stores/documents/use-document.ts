@@ -1,4 +1,5 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useState } from 'react';
 
 import { useDocumentsStore } from '../stores-context';
 import type { StoredDocument } from './schema';
@@ -8,11 +9,17 @@ export type DocumentState =
   | { status: 'failed'; retry(): void }
   | { status: 'ready'; document: StoredDocument };
 
-/** Opens a stored document. An out-of-date verdict is never returned as `ready`. */
+/**
+ * Opens a stored document, and follows its later verifications. The store holds one opened
+ * document, so the screen in focus opens its own again whenever that is gone.
+ */
 export function useDocument(id: string): DocumentState {
   const openDocument = useDocumentsStore((state) => state.openDocument);
-  const document = useDocumentsStore((state) => state.openedDocument);
+  const document = useDocumentsStore(({ openedDocument }) =>
+    openedDocument?.source.id === id ? openedDocument : null,
+  );
   const [result, setResult] = useState<{ id: string; hasFailed: boolean } | null>(null);
+  const isLoaded = result?.id === id && !result.hasFailed && document !== null;
 
   const loadDocument = useCallback(() => {
     openDocument(id).then(
@@ -21,9 +28,13 @@ export function useDocument(id: string): DocumentState {
     );
   }, [id, openDocument]);
 
-  useEffect(loadDocument, [loadDocument]);
+  useFocusEffect(
+    useCallback(() => {
+      if (!isLoaded) loadDocument();
+    }, [isLoaded, loadDocument]),
+  );
 
-  if (result?.id !== id) return { status: 'loading' };
-  if (result.hasFailed) return { status: 'failed', retry: loadDocument };
-  return document?.source.id === id ? { status: 'ready', document } : { status: 'loading' };
+  if (isLoaded) return { status: 'ready', document };
+  const hasFailed = result?.id === id && result.hasFailed;
+  return hasFailed ? { status: 'failed', retry: loadDocument } : { status: 'loading' };
 }

@@ -20,3 +20,11 @@ export function isVerdictCurrent(
     entry.verdictExpiresAt !== null && new Date(entry.verdictExpiresAt) <= currentTime;
   return entry.verificationKey === verificationKey && !hasExpired;
 }
+
+export function createStalenessTest(
+  trustLists: readonly TrustList[],
+  currentTime: Date,
+): (entry: HistoryEntry) => boolean {
+  const verificationKey = createVerificationKey(trustLists);
+  return (entry) => !isVerdictCurrent(entry, verificationKey, currentTime);
+}

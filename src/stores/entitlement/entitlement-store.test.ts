@@ -117,3 +117,15 @@ test('nothing is bought while the stored entitlement cannot be read', async () =
   await (await launch(device)).purchase('single', HASH);
   expect(buyProduct).not.toHaveBeenCalled();
 });
+
+test('a single unlock whose write failed is stored at the next export', async () => {
+  const { device, purchase, checkExportAllowed } = await launch();
+  const { preferences } = device.services;
+  const { setItem } = preferences;
+  preferences.setItem = (key, value) =>
+    key === 'plico.entitlement' ? Promise.reject(new Error('ENOSPC')) : setItem(key, value);
+  await purchase('single', HASH);
+  preferences.setItem = setItem;
+  await checkExportAllowed(HASH);
+  expect(await (await launch(device)).checkExportAllowed(HASH)).toBe(true);
+});

@@ -35,12 +35,16 @@ export function createEntitlementStore(services: Services): StoreApi<Entitlement
 
   return createStore<EntitlementState>((set, get) => {
     let isLoaded = false;
+    let isSaved = true;
     let openPurchase: Promise<PurchaseStatus> | null = null;
 
     async function saveEntitlement(entitlement: Entitlement): Promise<void> {
       set({ entitlement });
-      // The user has paid, so a failed write must not deny the export. The next save repeats it.
-      await preferences.setItem(STORAGE_KEY, JSON.stringify(entitlement)).catch(() => undefined);
+      // The user has paid, so a failed write must not deny the export. The next export repeats it.
+      isSaved = await preferences.setItem(STORAGE_KEY, JSON.stringify(entitlement)).then(
+        () => true,
+        () => false,
+      );
     }
 
     /** Saving over an entitlement that could not be read would lose single unlocks. */
@@ -75,6 +79,7 @@ export function createEntitlementStore(services: Services): StoreApi<Entitlement
 
       async checkExportAllowed(documentHash) {
         await ensureLoaded();
+        if (!isSaved) await saveEntitlement(get().entitlement);
         const { type } = getPlan(get().entitlement, documentHash, getCurrentTime());
         if (type === 'lapsed') await get().restore();
         return isExportAllowed(getPlan(get().entitlement, documentHash, getCurrentTime()));

@@ -36,7 +36,10 @@ export function createSettingsStore(preferences: KeyValueStore): StoreApi<Settin
 
     async setLanguage(language) {
       set({ language });
-      await preferences.setItem(STORAGE_KEY, JSON.stringify({ version: 1, language }));
+      // On a full disk, the choice lasts until the app closes.
+      await preferences
+        .setItem(STORAGE_KEY, JSON.stringify({ version: 1, language }))
+        .catch(() => undefined);
     },
   }));
 }
