@@ -11,6 +11,8 @@ interface ListRowProps extends Omit<PressableProps, 'style' | 'children'> {
   title: string;
   titleColor?: ColorName;
   subtitle?: string;
+  /** The current setting, shown before `trailing`. */
+  value?: string;
   leading?: ReactNode;
   trailing?: ReactNode;
 }
@@ -20,6 +22,7 @@ export function ListRow({
   title,
   titleColor,
   subtitle,
+  value,
   leading,
   trailing,
   ...pressableProps
@@ -37,6 +40,11 @@ export function ListRow({
           </AppText>
         )}
       </View>
+      {value !== undefined && (
+        <AppText variant="paragraph" color="textSecondary" maxFontSizeMultiplier={1.3}>
+          {value}
+        </AppText>
+      )}
       {trailing}
     </>
   );
@@ -44,6 +52,7 @@ export function ListRow({
   return (
     <Pressable
       role="button"
+      aria-label={[title, subtitle, value].filter(Boolean).join(', ')}
       {...pressableProps}
       style={({ pressed }) => [rowStyle, pressed && { backgroundColor: colors.fill }]}
     >

@@ -35,14 +35,8 @@ export function SettingsScreen(): ReactElement {
           <ListRow
             title={t('language.title')}
             leading={<IconTile icon="language" size={ROW_TILE_SIZE} />}
-            trailing={
-              <>
-                <AppText variant="paragraph" color="textSecondary" maxFontSizeMultiplier={1.3}>
-                  {language === 'system' ? t('language.system') : LANGUAGE_NAMES[language]}
-                </AppText>
-                {chevron}
-              </>
-            }
+            value={language === 'system' ? t('language.system') : LANGUAGE_NAMES[language]}
+            trailing={chevron}
             onPress={() => router.navigate('/settings/language')}
           />
         </Card>
