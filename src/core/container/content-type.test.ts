@@ -45,6 +45,14 @@ test('recognizes text without a name', () => {
   expect(detectContentType(latin1('Perch\xe9 no?\r\n'), 'nota.p7m')).toBe('text/plain');
 });
 
+test.each(['atto.pdf', 'atto.p7m', 'allegato'])(
+  'finds a displaced PDF header in %s',
+  (fileName) => {
+    const bytes = latin1('Warning: headers already sent\n%PDF-1.7\r\n%\xe2\xe3');
+    expect(detectContentType(bytes, fileName)).toBe('application/pdf');
+  },
+);
+
 test('does not take text that mentions a PDF header for a PDF', () => {
   expect(detectContentType(latin1('Inizia con %PDF-1.7'), 'nota.p7m')).toBe('text/plain');
 });

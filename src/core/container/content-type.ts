@@ -1,5 +1,4 @@
 /* eslint-disable no-control-regex -- magic numbers contain control characters */
-import { Tag } from '../asn1/ber';
 import { detectContentInfoType } from './content-info-type';
 import { getInnerExtension } from './file-name';
 import {
@@ -39,8 +38,9 @@ const TEXT_MAGIC_NUMBERS: [RegExp, string][] = [
 const LEADING_SPACE = /^(\xef\xbb\xbf|[\t\n\r ])+/;
 const ZIP_MAGIC_NUMBER = /^PK\x03\x04/;
 const CONTROL_CHARACTER = /[\0-\x08\x0e-\x19\x1c-\x1f]/;
-// PDF viewers accept a header that starts anywhere in the first kilobyte.
-const DISPLACED_PDF_HEADER = /^[^]{1,1024}%PDF-\d\.\d/;
+// PDF viewers accept a header that starts anywhere in the first kilobyte. After an object identifier
+// (tag 6), it is the content of a damaged envelope, which must not open as an unsigned PDF.
+const DISPLACED_PDF_HEADER = /^[^\x06]{1,1024}%PDF-\d\.\d\s+(%|\d+ \d+ obj)/;
 
 function matchMagicNumber(table: [RegExp, string][], head: string): string | undefined {
   return table.find(([pattern]) => pattern.test(head))?.[1];
@@ -64,8 +64,7 @@ export function detectMagicType(bytes: Uint8Array, fileName: string): string | u
     detectCmsMime(bytes);
   if (mime) return mime;
 
-  // A damaged envelope has a PDF header in its first kilobyte too, and is not that PDF.
-  const canBePdf = extension === 'pdf' && bytes[0] !== Tag.Sequence;
+  const canBePdf = extension === 'pdf' || extension === '';
   return canBePdf && DISPLACED_PDF_HEADER.test(head) ? PDF_MIME : undefined;
 }
 

@@ -11,11 +11,21 @@ const join = (...parts) => Buffer.concat(parts.map((part) => Buffer.from(part)))
 const nest = (count, options) =>
   Array.from({ length: count }).reduce((inner) => signCms(inner, options), content);
 
+const MIME_HEADERS =
+  'MIME-Version: 1.0\r\nContent-Type: application/x-pkcs7-mime;\r\n\tname="smime.p7m"\r\n\r\n';
+
 const FORMS = [
   ['DER', (inner) => signCms(inner)],
   ['BER in one chunk', (inner) => signCms(inner, { chunkSize: inner.length })],
   ['BER in many chunks', (inner) => signCms(inner, { chunkSize: 100 })],
   ['DER with trailing bytes', (inner) => join(signCms(inner), '\0\r\n')],
+  ['DER after a BOM and a line end', (inner) => join('\ufeff\r\n', signCms(inner))],
+  ['DER after MIME headers', (inner) => join(MIME_HEADERS, signCms(inner, { chunkSize: 100 }))],
+  ['base64 after MIME headers', (inner) => join(MIME_HEADERS, wrapInBase64(signCms(inner)))],
+  [
+    'PEM with header lines',
+    (inner) => join('-----BEGIN PKCS7-----\nVersion: 1.0\n\n', wrapInBase64(signCms(inner))),
+  ],
   ['PEM', (inner) => wrapInPem(signCms(inner))],
   ['PEM with another label', (inner) => wrapInPem(signCms(inner), 'PKCS #7 SIGNED DATA', '\r\n')],
   ['PEM on one line', (inner) => wrapInPem(signCms(inner), 'CMS', '')],
@@ -80,6 +90,14 @@ test('opens an envelope with empty content', async () => {
 test('keeps enclosed base64 that is no envelope as it is', async () => {
   const text = wrapInBase64(content);
   expect((await open(signCms(text))).content).toEqual(text);
+});
+
+test.each([
+  ['a mail message', `From: a@example.com\r\n${MIME_HEADERS}`],
+  ['a text', 'Si allega la busta:\n'],
+])('keeps %s that holds an envelope as it is', async (_, head) => {
+  const text = join(head, wrapInPem(signCms(content)));
+  expect(Buffer.from((await open(signCms(text))).content)).toEqual(text);
 });
 
 test('does not count the authority of an enclosed timestamp token as a signer', async () => {
