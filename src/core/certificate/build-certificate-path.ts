@@ -33,7 +33,7 @@ export interface CertificatePath {
 export interface PathSearchResult {
   path: CertificatePath;
   isLimitExceeded: boolean;
-  /** Whether a certificate on the way gives a listed authority's name as its issuer. */
+  /** Whether issuer names alone lead to a listed authority. */
   namesListedIssuer: boolean;
 }
 
@@ -80,7 +80,6 @@ function countIntermediates(certificates: readonly Certificate[]): number {
 class PathSearch {
   private bestPath: CertificatePath;
   private bestRank: number = PathRank.Unlisted;
-  private namesListedIssuer = false;
   private readonly linkVerifier: LinkVerifier;
   private readonly embeddedIndex: Map<string, Certificate[]>;
 
@@ -103,7 +102,7 @@ class PathSearch {
     return {
       path: this.bestPath,
       isLimitExceeded: this.linkVerifier.isLimitExceeded,
-      namesListedIssuer: this.namesListedIssuer,
+      namesListedIssuer: this.namesListedIssuer(),
     };
   }
 
@@ -113,6 +112,17 @@ class PathSearch {
 
   private findServices(subjectKey: string): ListedCertificate[] {
     return findListedCertificates(subjectKey, this.request.serviceTypes, this.context.trustLists);
+  }
+
+  private namesListedIssuer(): boolean {
+    // A Set iterates over the entries that are added meanwhile, and each name is added once.
+    const issuerKeys = new Set([this.request.certificate.issuerKey]);
+    for (const issuerKey of issuerKeys) {
+      if (this.findServices(issuerKey).length > 0) return true;
+      for (const issuer of this.embeddedIndex.get(issuerKey) ?? [])
+        issuerKeys.add(issuer.issuerKey);
+    }
+    return false;
   }
 
   private offerPath(path: CertificatePath): void {
@@ -125,13 +135,11 @@ class PathSearch {
   }
 
   private extendPath(certificates: Certificate[], last: Certificate): void {
-    const services = this.findServices(last.issuerKey);
-    this.namesListedIssuer ||= services.length > 0;
     if (certificates.length === MAX_PATH_LENGTH || hasUnknownCriticalExtension(last)) return;
     const intermediateCount = countIntermediates(certificates);
 
     let isIssuerListed = false;
-    for (const service of services) {
+    for (const service of this.findServices(last.issuerKey)) {
       if (this.isFinished) return;
       if (!canIssueAsAnchor(service.certificate, intermediateCount)) continue;
       if (!this.linkVerifier.isSignedBy(last, service.certificate)) continue;
