@@ -1,14 +1,26 @@
-import { createHash } from 'node:crypto';
+import nodeCryptoModule, { createHash } from 'node:crypto';
 
 import { PDFDocument } from '@cantoo/pdf-lib';
 
+import { ATTRIBUTE_OIDS, encodeAttribute } from '../../dev/fixtures/cms/attributes';
 import { signCms } from '../../dev/fixtures/cms/sign-cms';
 import { createTimestampToken } from '../../dev/fixtures/cms/timestamp';
 import { buildOrdinaryInvoice } from '../../dev/fixtures/invoice/sample-invoices';
 import { signPdf } from '../../dev/fixtures/pdf/sign-pdf';
-import { encodeOctetString, encodeOid, encodeSequence, encodeTagged } from '../../dev/pki/der';
+import { signXml } from '../../dev/fixtures/xml/sign-xml';
+import {
+  encodeOctetString,
+  encodeOid,
+  encodeSequence,
+  encodeSet,
+  encodeTagged,
+  NULL,
+} from '../../dev/pki/der';
+import { hashBytes } from '../../dev/pki/signing';
 import { lawyer, notary, unlistedSigner } from '../../dev/pki/signers';
 import { createVerificationContext } from '../../dev/pki/verification-context';
+import { nodeCrypto } from '../../scripts/node-crypto';
+import { createCryptoProvider } from './crypto/create-crypto-provider';
 import { inspectDocument } from './inspect-document';
 import { inspectionSchema } from './inspection-schema';
 import { MAX_FILE_SIZE } from './limits';
@@ -94,8 +106,53 @@ describe('result', () => {
   });
 });
 
+describe('a signature without signed attributes', () => {
+  test('is invalid over the signed attributes of another signature', async () => {
+    const attributes = encodeSet(
+      encodeAttribute(ATTRIBUTE_OIDS.contentType, encodeOid('1.2.840.113549.1.7.1')),
+      encodeAttribute(ATTRIBUTE_OIDS.messageDigest, encodeOctetString(hashBytes(text))),
+    );
+    const { signers } = await inspect(signCms(attributes, { omitSignedAttributes: true }));
+    expect(signers).toMatchObject([{ verdict: 'invalid', reason: 'signature_mismatch' }]);
+  });
+
+  test('is verified from the one pass that hashes the content', async () => {
+    const content = Buffer.alloc(2 ** 20, 'ffd8ff', 'hex');
+    let hashedSize = 0;
+    const countBytes = (hash) => ({
+      update(bytes) {
+        hashedSize += bytes.length;
+        hash.update(bytes);
+      },
+      copy: () => countBytes(hash.copy()),
+      digest: () => hash.digest(),
+    });
+    const cryptoModule = {
+      ...nodeCryptoModule,
+      createHash: (name) => countBytes(createHash(name)),
+    };
+    const crypto = createCryptoProvider(cryptoModule, nodeCrypto);
+    const bytes = signCms(content, { omitSignedAttributes: true });
+    expect((await inspect(bytes, { crypto })).verdict).toBe('valid');
+    expect(hashedSize).toBeLessThan(1.1 * content.length);
+  });
+});
+
+describe('a detached XML signature', () => {
+  const [signature] = /<ds:Signature .*<\/ds:Signature>/s.exec(signXml('<a>1</a>'));
+
+  test.each(['URI="factura.xml"', 'URI=""', ''])('is refused with reference %j', async (uri) => {
+    const bytes = Buffer.from(signature.replace('URI=""', uri));
+    await expect(inspect(bytes)).rejects.toMatchObject({ code: 'detached_signature' });
+  });
+
+  test('is the content of an envelope around it', async () => {
+    expect((await inspect(signCms(Buffer.from(signature)))).verdict).toBe('valid');
+  });
+});
+
 describe('unsupported_format', () => {
-  const pdfHeader = Buffer.from('%PDF-1.7\n');
+  const pdfHeader = Buffer.from('%PDF-1.7\n1 0 obj');
 
   test.each([
     ['an empty file', new Uint8Array()],
@@ -106,6 +163,7 @@ describe('unsupported_format', () => {
     ['timestamped data around a PDF', encodeContentInfo('1.2.840.113549.1.9.16.1.31', pdfHeader)],
     ['a MIME container around a PDF', Buffer.from(`Mime-Version: 1.0\r\n\r\n${pdfHeader}`)],
     ['an envelope around a PDF whose content type is damaged', signCms(pdfHeader).fill(0, 8, 10)],
+    ['an envelope around a PDF whose first byte is damaged', signCms(pdfHeader).fill(0x43, 0, 1)],
   ])('refuses %s', async (_, bytes) => {
     await expect(inspect(bytes)).rejects.toMatchObject({ code: 'unsupported_format' });
   });
@@ -151,6 +209,24 @@ describe('limits', () => {
     await expect(inspect(signCms(text, signer))).rejects.toMatchObject({
       exceededLimit: 'structure_depth',
     });
+  });
+
+  const nestElements = (depth) => `${'<a>'.repeat(depth)}${'</a>'.repeat(depth)}`;
+  const deepInvoice = buildOrdinaryInvoice().replace('</p:', `${nestElements(64)}$&`);
+
+  test.each([
+    ['unsigned XML', Buffer.from(nestElements(65))],
+    ['an invoice', Buffer.from(deepInvoice)],
+    ['a signed invoice', Buffer.from(signXml(deepInvoice))],
+    ['an invoice in an envelope', signCms(Buffer.from(deepInvoice))],
+  ])('refuses %s with a depth of 65', async (_, bytes) => {
+    await expect(inspect(bytes)).rejects.toMatchObject({ exceededLimit: 'structure_depth' });
+  });
+
+  test('reads 20 timestamps of a signer', async () => {
+    const timestamps = encodeAttribute(ATTRIBUTE_OIDS.signatureTimestamp, ...Array(21).fill(NULL));
+    const { signers } = await inspect(signCms(text, { extraUnsignedAttributes: [timestamps] }));
+    expect(signers[0].timestamps).toHaveLength(20);
   });
 });
 

@@ -12,6 +12,7 @@ import { MAX_FILE_SIZE } from './limits';
 import { verifyPdf } from './pdf/verify-pdf';
 import { evaluateSignatures } from './verdict/evaluate-signatures';
 import type { SignatureEvidence } from './verdict/evidence';
+import { checkXmlDepth } from './xml/check-xml-depth';
 import { decodeXml } from './xml/decode-xml';
 import { verifyXadesSignatures } from './xml/verify-xades';
 
@@ -55,6 +56,7 @@ async function inspectContent(
   if (mime === PDF_MIME) return { ...NO_FINDINGS, ...(await verifyPdf(content, context)) };
   if (mime !== XML_MIME) return NO_FINDINGS;
   const text = decodeXml(content);
+  await checkXmlDepth(text, context);
   const signatures = await verifyXadesSignatures(text, context);
   return { ...NO_FINDINGS, signatures, invoice: readInvoiceSummary(text) };
 }

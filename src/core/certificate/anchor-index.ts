@@ -53,3 +53,13 @@ export function findListedCertificates(
     }),
   );
 }
+
+/** Parses every certificate of `serviceType`, for a search in which the subject is unknown. */
+export function listServiceCertificates(
+  serviceType: TrustAnchor['serviceType'],
+  trustLists: readonly TrustList[],
+): Certificate[] {
+  return trustLists
+    .flatMap(({ anchors }) => anchors.filter((anchor) => anchor.serviceType === serviceType))
+    .flatMap((anchor) => getAnchorCertificate(anchor) ?? []);
+}

@@ -1,14 +1,15 @@
 import type { Certificate } from '../certificate/parse-certificate';
 import type { TaskContext } from '../context';
 import { computeDigest } from '../crypto/compute-digest';
-import type { CryptoProvider, SignatureAlgorithm } from '../crypto/provider';
+import type { SignatureAlgorithm } from '../crypto/provider';
 import type { SignatureEvidence } from '../verdict/evidence';
 import {
   encodeSignedAttributes,
+  isSignedAttributeSet,
   matchesContentType,
   matchesMessageDigest,
 } from './signed-attributes';
-import type { SignerIdentifier, SignerInfo } from './signer-info';
+import { isIdentifiedBy, type SignerInfo } from './signer-info';
 import { checkSigningCertificate } from './signing-certificate';
 
 /** A renewed certificate keeps its key identifier, so one identifier can match a few. */
@@ -25,12 +26,6 @@ export type IntegrityResult = Pick<
   'integrity' | 'signerCertificate' | 'signatureAlgorithm'
 >;
 
-function isIdentifiedBy(certificate: Certificate, identifier: SignerIdentifier): boolean {
-  if ('keyIdentifier' in identifier) return certificate.keyIdentifier === identifier.keyIdentifier;
-  const { serialNumber, issuerKey } = identifier;
-  return certificate.serialNumber === serialNumber && certificate.issuerKey === issuerKey;
-}
-
 /** Where the two algorithm fields name different hashes, software has signed with either. */
 function listAlgorithms({ signatureAlgorithm, digestAlgorithm }: SignerInfo): SignatureAlgorithm[] {
   if (!signatureAlgorithm || !digestAlgorithm) return [];
@@ -38,12 +33,12 @@ function listAlgorithms({ signatureAlgorithm, digestAlgorithm }: SignerInfo): Si
   return [...hashes].map((hash) => ({ ...signatureAlgorithm, hash }));
 }
 
-function checkSignature(
+async function checkSignature(
   signer: SignerInfo,
   content: SignedContent,
   signerCertificate: Certificate,
-  crypto: CryptoProvider,
-): IntegrityResult {
+  context: TaskContext,
+): Promise<IntegrityResult> {
   const { signedAttributesField, signature, signatureAlgorithm } = signer;
   const { publicKey } = signerCertificate;
   const messages = signedAttributesField
@@ -52,10 +47,17 @@ function checkSignature(
   let integrity: IntegrityResult['integrity'] = 'unsupported_algorithm';
   for (const algorithm of listAlgorithms(signer)) {
     for (const messageParts of messages) {
-      const outcome = crypto.verifySignature({ algorithm, publicKey, messageParts, signature });
+      // The message can be the whole content, which `computeDigest` hashes once and in slices.
+      const digest =
+        algorithm.scheme === 'rsa-pkcs1'
+          ? await computeDigest(algorithm.hash, messageParts, context)
+          : undefined;
+      const check = { algorithm, publicKey, messageParts, digest, signature };
+      const outcome = context.crypto.verifySignature(check);
+      if (!signedAttributesField) await context.yieldControl?.();
       if (outcome === 'mismatch') integrity = 'signature_mismatch';
       if (outcome !== 'verified') continue;
-      integrity = checkSigningCertificate(signer, signerCertificate, crypto);
+      integrity = checkSigningCertificate(signer, signerCertificate, context.crypto);
       return { integrity, signerCertificate, signatureAlgorithm: algorithm };
     }
   }
@@ -83,9 +85,13 @@ export async function checkIntegrity(
     return { ...identity, integrity: 'signature_mismatch' };
   }
 
+  if (!signer.signedAttributesField && isSignedAttributeSet(content.parts[0])) {
+    return { ...identity, integrity: 'signature_mismatch' };
+  }
+
   let firstFailure: IntegrityResult | undefined;
   for (const certificate of candidates) {
-    const result = checkSignature(signer, content, certificate, context.crypto);
+    const result = await checkSignature(signer, content, certificate, context);
     if (result.integrity === 'intact') return result;
     firstFailure ??= result;
   }

@@ -1,8 +1,8 @@
-import { type BerElement, getEncoding, Tag } from '../asn1/ber';
+import { type BerElement, getEncoding, readElement, Tag } from '../asn1/ber';
 import { readOrNull } from '../asn1/read-or-null';
 import { readObjectIdentifier, readOctetString, readTime } from '../asn1/values';
 import { areBytesEqual, compareBytes } from '../bytes';
-import { getAttributeValues, readList } from './attributes';
+import { getAttributeValues, readAttributes, readList } from './attributes';
 import { AttributeType, ContentType } from './identifiers';
 import type { SignerInfo } from './signer-info';
 
@@ -23,6 +23,16 @@ export function encodeSignedAttributes(field: BerElement): Uint8Array[][] {
   const sorted = [...transmitted].sort(compareBytes);
   const isSorted = sorted.every((attribute, index) => attribute === transmitted[index]);
   return (isSorted ? [transmitted] : [transmitted, sorted]).map((parts) => [header, ...parts]);
+}
+
+/**
+ * Anyone can remove the signed attributes from a signature and enclose them as its content. The
+ * signature value then still verifies, over a document that its signer never saw.
+ */
+export function isSignedAttributeSet(content: Uint8Array | undefined): boolean {
+  if (content?.[0] !== Tag.Set) return false;
+  const attributes = readOrNull(() => readAttributes(readElement(content))) ?? [];
+  return attributes.some(({ type }) => type === AttributeType.MessageDigest);
 }
 
 export function matchesMessageDigest(signer: SignerInfo, digest: Uint8Array): boolean {

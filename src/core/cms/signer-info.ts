@@ -11,6 +11,7 @@ import {
 import { readOctetString, readSerialNumber } from '../asn1/values';
 import { readHashAlgorithm, readSignatureAlgorithm } from '../certificate/algorithms';
 import { readNameKey } from '../certificate/distinguished-name';
+import type { Certificate } from '../certificate/parse-certificate';
 import type { HashAlgorithm, SignatureAlgorithm } from '../crypto/provider';
 import { checkSignerCount } from '../signer-limit';
 import { type Attribute, getAttributeValues, readAttributes, readList } from './attributes';
@@ -18,8 +19,7 @@ import { AttributeType } from './identifiers';
 
 const KEY_IDENTIFIER_TAG = 0x80;
 
-export type SignerIdentifier =
-  { issuerKey: string; serialNumber: string } | { keyIdentifier: string };
+type SignerIdentifier = { issuerKey: string; serialNumber: string } | { keyIdentifier: string };
 
 /** RFC 5652 §5.3. An unsupported algorithm is null. */
 export interface SignerInfo {
@@ -32,6 +32,12 @@ export interface SignerInfo {
   signedAttributes: Attribute[];
   unsignedAttributes: Attribute[];
   countersigners: SignerInfo[];
+}
+
+export function isIdentifiedBy(certificate: Certificate, identifier: SignerIdentifier): boolean {
+  if ('keyIdentifier' in identifier) return certificate.keyIdentifier === identifier.keyIdentifier;
+  const { serialNumber, issuerKey } = identifier;
+  return certificate.serialNumber === serialNumber && certificate.issuerKey === issuerKey;
 }
 
 function readSignerIdentifier(element: BerElement | undefined): SignerIdentifier {

@@ -2,6 +2,7 @@ import { getEncoding } from '../asn1/ber';
 import { readOrNull } from '../asn1/read-or-null';
 import type { Certificate } from '../certificate/parse-certificate';
 import type { VerificationContext } from '../context';
+import { MAX_TIMESTAMP_COUNT } from '../limits';
 import type { SignatureEvidence } from '../verdict/evidence';
 import type { SignatureLocation, Timestamp } from '../verdict/schema';
 import { getAttributeValues } from './attributes';
@@ -29,8 +30,8 @@ async function verifySignatureTimestamps(
   context: VerificationContext,
 ): Promise<Timestamp[]> {
   const timestamps: Timestamp[] = [];
-  for (const value of getAttributeValues(unsignedAttributes, AttributeType.SignatureTimestamp)) {
-    const token = getEncoding(value);
+  const values = getAttributeValues(unsignedAttributes, AttributeType.SignatureTimestamp);
+  for (const token of values.slice(0, MAX_TIMESTAMP_COUNT).map(getEncoding)) {
     timestamps.push(
       await verifyTimestampToken(token, [signature], 'signature', context, certificates),
     );

@@ -27,8 +27,25 @@ test('proves the time of a token from a listed authority', async () => {
 });
 
 test("finds the authority's certificate among extraCertificates", async () => {
+  const authority = unlistedTimestampAuthority;
+  const token = createTimestampToken(message, { authority, certificates: [] });
+  const { authorityName } = await verify(token, [parseCertificate(authority.der)]);
+  expect(authorityName).toBe(authority.options.subject.commonName);
+});
+
+test("finds the authority's certificate on a list when the file omits it", async () => {
   const token = createTimestampToken(message, { certificates: [] });
-  expect((await verify(token, [parseCertificate(timestampAuthority.der)])).status).toBe('verified');
+  expect((await verify(token)).status).toBe('verified');
+});
+
+test.each([
+  ['a certificate that is nowhere', { authority: unlistedTimestampAuthority, certificates: [] }],
+  ['an unsupported imprint hash', { hash: 'md5' }],
+])('is unlisted when it cannot be checked because of %s', async (_, options) => {
+  expect(await verify(createTimestampToken(message, options))).toMatchObject({
+    status: 'unlisted',
+    time: TIMESTAMP_TIME.toISOString(),
+  });
 });
 
 test.each([
@@ -42,6 +59,17 @@ test.each([
   ['forged with another key', createTimestampToken(message, { signingKey: 'spare1' })],
   ['issued for another message', createTimestampToken(Buffer.from('another signature'))],
   ['whose time was changed', tamperWith(createTimestampToken(message), '20270108154207Z')],
+  [
+    'forged in the name of a listed authority that it omits',
+    createTimestampToken(message, { signingKey: 'spare1', certificates: [] }),
+  ],
+  [
+    'of an unknown authority for another message',
+    createTimestampToken(Buffer.from('another signature'), {
+      authority: unlistedTimestampAuthority,
+      certificates: [],
+    }),
+  ],
   ['that is truncated', createTimestampToken(message).subarray(0, 200)],
   ['that is an ordinary signature', signCms(message, { certificate: timestampAuthority })],
 ])('is broken for a token %s', async (_, token) => {

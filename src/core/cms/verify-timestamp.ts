@@ -3,11 +3,13 @@ import { readOrNull } from '../asn1/read-or-null';
 import { readOctetString, readTime } from '../asn1/values';
 import { areBytesEqual } from '../bytes';
 import { readHashAlgorithm } from '../certificate/algorithms';
+import { listServiceCertificates } from '../certificate/anchor-index';
 import { describeName } from '../certificate/describe-name';
 import type { Certificate } from '../certificate/parse-certificate';
 import type { VerificationContext } from '../context';
 import { computeDigest } from '../crypto/compute-digest';
 import type { HashAlgorithm } from '../crypto/provider';
+import { isAlterationShown } from '../verdict/decide-verdict';
 import type { Timestamp } from '../verdict/schema';
 import { isListedTimestampAuthority } from '../verdict/timestamp-authority';
 import { readList } from './attributes';
@@ -15,6 +17,7 @@ import { checkIntegrity } from './check-integrity';
 import { ContentType } from './identifiers';
 import { joinContent } from './join-content';
 import { parseSignedData } from './signed-data';
+import { isIdentifiedBy, type SignerInfo } from './signer-info';
 
 /** TSTInfo (RFC 3161 §2.4.2). */
 interface TimestampInfo {
@@ -33,22 +36,34 @@ function parseTimestampInfo(bytes: Uint8Array): TimestampInfo {
   };
 }
 
-async function matchesImprint(
+/** Null when the imprint cannot be computed. */
+async function matchImprint(
   { imprintAlgorithm, imprint }: TimestampInfo,
-  messageParts: readonly Uint8Array[],
+  messageParts: readonly Uint8Array[] | null,
   context: VerificationContext,
-): Promise<boolean> {
-  if (!imprintAlgorithm) return false;
+): Promise<boolean | null> {
+  if (!imprintAlgorithm || !messageParts) return null;
   return areBytesEqual(await computeDigest(imprintAlgorithm, messageParts, context), imprint);
 }
 
+/** A token carries its authority's certificate only on request (RFC 3161 §2.4.1). */
+function listAuthorityCandidates(
+  { identifier }: SignerInfo,
+  certificates: readonly Certificate[],
+  { trustLists }: VerificationContext,
+): readonly Certificate[] {
+  const isEmbedded = certificates.some((certificate) => isIdentifiedBy(certificate, identifier));
+  return isEmbedded ? certificates : listServiceCertificates('timestamp', trustLists);
+}
+
 /**
- * Verifies an RFC 3161 token over the concatenation of `messageParts`. An unreadable token is
- * `broken`. `extraCertificates` serve a token that omits its authority's certificate or issuers.
+ * Verifies an RFC 3161 token over the concatenation of `messageParts`, which is null when the
+ * message cannot be reconstructed. `extraCertificates` serve a token that omits its authority's
+ * certificate or issuers.
  */
 export async function verifyTimestampToken(
   tokenBytes: Uint8Array,
-  messageParts: readonly Uint8Array[],
+  messageParts: readonly Uint8Array[] | null,
   type: Timestamp['type'],
   context: VerificationContext,
   extraCertificates: readonly Certificate[] = [],
@@ -67,11 +82,10 @@ export async function verifyTimestampToken(
   if (!info || !signer || token.signers.length > 1) return unreadable;
 
   const certificates = [...token.certificates, ...extraCertificates];
-  const content = { parts: [infoBytes], type: token.contentType };
   const { integrity, signerCertificate } = await checkIntegrity(
     signer,
-    content,
-    certificates,
+    { parts: [infoBytes], type: token.contentType },
+    listAuthorityCandidates(signer, certificates, context),
     context,
   );
   const claims = {
@@ -79,8 +93,14 @@ export async function verifyTimestampToken(
     time: info.time.toISOString(),
     authorityName: signerCertificate && describeName(signerCertificate.subject).displayName,
   };
-  const isIntact = integrity === 'intact' && (await matchesImprint(info, messageParts, context));
-  if (!isIntact || !signerCertificate) return { ...claims, status: 'broken' };
-  const isListed = isListedTimestampAuthority(signerCertificate, certificates, info.time, context);
-  return { ...claims, status: isListed ? 'verified' : 'unlisted' };
+  const isImprintEqual = await matchImprint(info, messageParts, context);
+  if (isImprintEqual === false || isAlterationShown(integrity)) {
+    return { ...claims, status: 'broken' };
+  }
+  const isVerified =
+    isImprintEqual &&
+    integrity === 'intact' &&
+    signerCertificate &&
+    isListedTimestampAuthority(signerCertificate, certificates, info.time, context);
+  return { ...claims, status: isVerified ? 'verified' : 'unlisted' };
 }

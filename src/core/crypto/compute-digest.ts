@@ -1,9 +1,20 @@
 import type { TaskContext } from '../context';
 import { findLastCheckpoint, getCheckpoints } from './hash-cache';
-import type { HashAlgorithm } from './provider';
+import type { CryptoProvider, HashAlgorithm } from './provider';
 
 // react-native-quick-crypto copies each view that it is given, so a slice also bounds that copy.
 const SLICE_SIZE = 2 ** 20;
+
+/** Hashes the concatenation of `parts` at once. For content, use `computeDigest`. */
+export function hashParts(
+  algorithm: HashAlgorithm,
+  parts: readonly Uint8Array[],
+  crypto: Pick<CryptoProvider, 'createHash'>,
+): Uint8Array {
+  const hash = crypto.createHash(algorithm);
+  for (const part of parts) hash.update(part);
+  return hash.digest();
+}
 
 /** Hashes the concatenation of `parts`, yielding after each full slice. */
 export async function computeDigest(

@@ -1,4 +1,5 @@
 import { areBytesEqual } from '../bytes';
+import { hashParts } from './compute-digest';
 import { encodeDigestInfos } from './digest-info';
 import type {
   CryptoProvider,
@@ -58,9 +59,8 @@ export function createCryptoProvider<Key extends PublicKey>(
     if (algorithm.scheme === 'rsa-pkcs1') {
       // createVerify rejects the DigestInfo without NULL, which some smart cards produce.
       const recovered = cryptoModule.publicDecrypt({ key, padding: RSA_PKCS1_PADDING }, signature);
-      const hash = cryptoModule.createHash(algorithm.hash);
-      for (const part of messageParts) hash.update(part);
-      const digestInfos = encodeDigestInfos(algorithm.hash, hash.digest());
+      const digest = check.digest ?? hashParts(algorithm.hash, messageParts, cryptoModule);
+      const digestInfos = encodeDigestInfos(algorithm.hash, digest);
       return digestInfos.some((digestInfo) => areBytesEqual(digestInfo, recovered));
     }
     const options: VerifyOptions =

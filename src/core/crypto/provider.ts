@@ -27,6 +27,8 @@ export interface SignatureCheck {
   publicKey: Uint8Array;
   /** The signed message is the concatenation of these parts. */
   messageParts: readonly Uint8Array[];
+  /** The hash of the message, if known. Native modules can use it for `rsa-pkcs1` only. */
+  digest?: Uint8Array;
   signature: Uint8Array;
 }
 

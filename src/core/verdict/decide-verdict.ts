@@ -1,4 +1,4 @@
-import type { Reason, Signer, SignerVerdict } from './schema';
+import type { IntegrityStatus, Reason, Signer, SignerVerdict } from './schema';
 
 const VERDICTS: Record<Reason, SignerVerdict> = {
   digest_mismatch: 'invalid',
@@ -17,6 +17,11 @@ const VERDICTS: Record<Reason, SignerVerdict> = {
   certificate_not_yet_valid: 'expired',
   verified: 'valid',
 };
+
+/** False both for an intact signature and for one that cannot be checked. */
+export function isAlterationShown(integrity: IntegrityStatus): boolean {
+  return integrity !== 'intact' && VERDICTS[integrity] === 'invalid';
+}
 
 function findReason(checks: Signer['checks']): Reason {
   const { integrity, trust, isKeyUsageAllowed, revocation, validity } = checks;

@@ -91,7 +91,10 @@ export type RevocationCheck = z.infer<typeof revocationCheckSchema>;
 
 export const timestampSchema = z.object({
   type: z.enum(['signature', 'document']),
-  /** Only `verified` proves a time. `unlisted`: intact, but its authority is on no list. */
+  /**
+   * Only `verified` proves a time. `broken`: unreadable, or a check fails. `unlisted`: no check
+   * fails, but the authority is on no list or a check cannot be made.
+   */
   status: z.enum(['verified', 'unlisted', 'broken']),
   time: time.nullable(),
   authorityName: z.string().nullable(),

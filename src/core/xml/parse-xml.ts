@@ -1,6 +1,5 @@
 import type { TaskContext } from '../context';
-import { InspectionError } from '../errors';
-import { MAX_STRUCTURE_DEPTH } from '../limits';
+import { checkAncestorCount } from './check-xml-depth';
 import { readStartTag } from './read-start-tag';
 import { unescapeText } from './unescape-text';
 import { type XmlDocument, type XmlElement, XmlError, type XmlNode } from './xml-tree';
@@ -103,10 +102,7 @@ class XmlParser {
   private parseStartTag(): void {
     if (!this.openElement && this.elements.length > 0)
       throw this.createError('Second root element');
-    if (this.depth === MAX_STRUCTURE_DEPTH) {
-      const message = `XML depth exceeds ${MAX_STRUCTURE_DEPTH} at offset ${this.offset}`;
-      throw new InspectionError('malformed_input', message, 'structure_depth');
-    }
+    checkAncestorCount(this.depth, this.offset);
     const { element, isEmpty, end } = readStartTag(this.text, this.offset, this.openElement);
     this.appendNode(element);
     this.elements.push(element);

@@ -1,3 +1,4 @@
+import { MAX_TIMESTAMP_COUNT } from '../limits';
 import type { RevocationData } from '../verdict/evidence';
 import { isSignature } from './signed-document';
 import { findElements, readBase64, type XmlElement } from './xml-tree';
@@ -9,9 +10,6 @@ export interface UnsignedProperties {
   timestampTokens: XmlElement[];
   countersignatures: XmlElement[];
 }
-
-/** Anyone can append timestamps, and each one costs several signature checks. */
-const MAX_TIMESTAMP_COUNT = 20;
 
 const PROPERTIES_PATH = [
   'Object',

@@ -139,6 +139,24 @@ describe('coverage', () => {
     expect(await getIntegrities(xml)).toEqual(['incomplete_coverage']);
   });
 
+  test('is complete for an enveloping signature in an empty wrapper', async () => {
+    const xml = `<Envelope xmlns:a="urn:a">\n${signXmlEnveloping('<a/>')}\n</Envelope>`;
+    expect(await getIntegrities(xml)).toEqual(['intact']);
+  });
+
+  test.each([
+    ['text', '<Envelope>9'],
+    ['an element', '<Envelope><b/>'],
+    ['an attribute', '<Envelope total="9">'],
+  ])('is incomplete when the wrapper of an enveloping signature has %s', async (_, head) => {
+    const xml = `${head}${signXmlEnveloping('<a/>')}</Envelope>`;
+    expect(await getIntegrities(xml)).toEqual(['incomplete_coverage']);
+  });
+
+  test('is complete for an enveloped signature in an empty root', async () => {
+    expect(await getIntegrities(signXml('<a></a>'))).toEqual(['intact']);
+  });
+
   test('cannot be checked when a base64 object gains markup', async () => {
     const xml = signXmlEnveloping(Buffer.from('text')).replace('Id="content">', '$&<b/>');
     expect(await getIntegrities(xml)).toEqual(['unsupported_algorithm']);
@@ -190,6 +208,14 @@ describe('unsigned properties', () => {
     const timestamp = () => createTimestampToken(Buffer.from('other'));
     const { timestamps } = await verifyFirst(signXml(XML, { timestamp }));
     expect(timestamps).toMatchObject([{ status: 'broken' }]);
+  });
+
+  test('give an unlisted timestamp for an unknown canonicalization', async () => {
+    const xml = signXml(XML, { timestamp: timestampWith() }).replace(
+      /(<xades:SignatureTimeStamp>.*? Algorithm=")[^"]+/,
+      '$1urn:unknown',
+    );
+    expect((await verifyFirst(xml)).timestamps).toMatchObject([{ status: 'unlisted' }]);
   });
 
   test('give the revocation values', async () => {

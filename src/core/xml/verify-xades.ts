@@ -10,6 +10,7 @@ import {
   readCanonicalizationMethod,
 } from './algorithm-uris';
 import { canonicalize } from './canonicalize';
+import { listContentElements } from './content-elements';
 import { readCertificates } from './signature-certificates';
 import { isSignature, parseSignedDocument, type SignedDocument } from './signed-document';
 import { readUnsignedProperties } from './unsigned-properties';
@@ -25,9 +26,11 @@ import {
 } from './xml-tree';
 
 const SIGNATURE_TAG_PATTERN = /[<:](?:Signature|SignatureValue|SignedInfo)[\s/>]/;
-const PROPERTY_CONTAINERS = ['QualifyingProperties', 'SignatureProperties'];
 
-/** Returns one entry for each top-level signature. Damage gives `signature_unreadable`, never []. */
+/**
+ * Returns one entry for each top-level signature. Damage gives `signature_unreadable`, never [].
+ * Throws `InspectionError` for a detached signature and past a limit.
+ */
 export async function verifyXadesSignatures(
   text: string,
   context: VerificationContext,
@@ -57,17 +60,6 @@ export async function verifyXadesSignatures(
 /** What remains of a signature whose element name or namespace was damaged. */
 function isOrphanedSignedInfo(element: XmlElement): boolean {
   return element.localName === 'SignedInfo' && !findAncestorOrSelf(element, isSignature);
-}
-
-/** The root; or, when the signature is the root, the objects in which it envelops the content. */
-function listContentElements(signature: XmlElement, { root }: SignedDocument): XmlElement[] | null {
-  if (signature !== root) return [root];
-  const objects = findElements(signature, 'Object').filter((object) =>
-    PROPERTY_CONTAINERS.every((name) => findElements(object, name).length === 0),
-  );
-  // A manifest stands for content that is elsewhere.
-  const hasManifest = findElements(signature, 'Object', 'Manifest').length > 0;
-  return objects.length > 0 && !hasManifest ? objects : null;
 }
 
 async function verifySignature(
@@ -128,11 +120,9 @@ async function verifyTimestamp(
   const method = methodElement
     ? readCanonicalizationMethod(methodElement)
     : DEFAULT_CANONICALIZATION;
-  const tokenBytes = readBase64(token);
-  if (!method || !tokenBytes) {
-    return { type: 'signature', status: 'broken', time: null, authorityName: null };
-  }
-  const messageParts = await canonicalize({ apex: signatureValue }, method, budget, context);
+  const tokenBytes = readBase64(token) ?? new Uint8Array();
+  const messageParts =
+    method && (await canonicalize({ apex: signatureValue }, method, budget, context));
   return verifyTimestampToken(tokenBytes, messageParts, 'signature', context, certificates);
 }
 
