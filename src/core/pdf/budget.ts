@@ -24,6 +24,11 @@ export class Budget {
     }
   }
 
+  /** A limit was passed, so a read that tolerates damage may have skipped intact data. */
+  isExceeded(): boolean {
+    return this.stepCount > MAX_STEP_COUNT || this.decodedSize > MAX_DECODED_SIZE;
+  }
+
   /** Returns true once for each slice of work after which the caller should yield. */
   isYieldDue(): boolean {
     if (this.stepCount < this.stepCountAtLastYield + STEPS_PER_YIELD) return false;

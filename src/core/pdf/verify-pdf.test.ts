@@ -1,14 +1,17 @@
 import { createHash } from 'node:crypto';
 
+import { zlibSync } from 'fflate';
+
 import { createCrl } from '../../../dev/fixtures/cms/crl';
 import { createOcspResponse } from '../../../dev/fixtures/cms/ocsp';
 import { signCms } from '../../../dev/fixtures/cms/sign-cms';
 import { SIGNING_TIME } from '../../../dev/fixtures/cms/signer-info';
 import { TIMESTAMP_TIME, timestampWith } from '../../../dev/fixtures/cms/timestamp';
-import { appendObjects } from '../../../dev/fixtures/pdf/append-revision';
+import { appendObjects, createStream } from '../../../dev/fixtures/pdf/append-revision';
 import {
   appendText,
   createPdf,
+  formatCatalog,
   ObjectNumber,
   replaceText,
 } from '../../../dev/fixtures/pdf/create-pdf';
@@ -208,6 +211,16 @@ describe('document security store', () => {
     const data = { crls: [crl], ocspResponses: [createOcspResponse({ certificate: lawyer })] };
     const pdf = await addValidationData(await addSignature(createPdf()), data);
     expect((await verifyFirstSigner(pdf)).revocationData).toEqual(data);
+  });
+
+  test('returns signature_unreadable when unsigned data exhausts the limit before a signed CRL', async () => {
+    const signed = await addSignature(await addValidationData(createPdf(), { crls: [crl] }));
+    const data = zlibSync(zlibSync(new Uint8Array(65 * 2 ** 20), { level: 1 }));
+    const pdf = appendObjects(signed, {
+      [ObjectNumber.Catalog]: formatCatalog('/DSS << /Certs [90 0 R] >>'),
+      90: createStream('/Filter [/FlateDecode /FlateDecode]', data),
+    });
+    expect(await listIntegrityStatuses(pdf)).toEqual(['signature_unreadable']);
   });
 
   test('keeps signed revocation data that a later revision removes', async () => {

@@ -5,7 +5,7 @@ import type { VerificationContext } from '../context';
 import { checkSignerCount } from '../signer-limit';
 import type { SignatureEvidence } from '../verdict/evidence';
 import type { IntegrityStatus, SignatureLocation, Timestamp } from '../verdict/schema';
-import { catchUnreadable } from './budget';
+import { type Budget, catchUnreadable } from './budget';
 import { assessLaterChanges, type LaterChanges } from './changes/assess-later-changes';
 import { findSignatures } from './signatures/find-signatures';
 import {
@@ -169,7 +169,7 @@ function completeEvidence(
       location.type === 'pdf'
         ? { ...location, laterChanges: laterChanges?.permittedTypes ?? [] }
         : location,
-    integrity: getIntegrity(signer.integrity, laterChanges),
+    integrity: getIntegrity(signer.integrity, laterChanges, signature.revision.file.budget),
     declaredTime: signer.declaredTime ?? readDeclaredTime(signature),
     timestamps: [...signer.timestamps, ...coveringTimestamps],
   };
@@ -186,9 +186,12 @@ function addRevocationData(signer: SignatureEvidence, data: ValidationData): Sig
 function getIntegrity(
   cmsIntegrity: IntegrityStatus,
   laterChanges: LaterChanges | undefined,
+  budget: Budget,
 ): IntegrityStatus {
   if (!NON_FAILING_STATUSES.includes(cmsIntegrity)) return cmsIntegrity;
   if (!laterChanges) return 'incomplete_coverage';
   if (laterChanges.status === 'forbidden') return 'modified_after_signing';
-  return laterChanges.status === 'unreadable' ? 'signature_unreadable' : cmsIntegrity;
+  return laterChanges.status === 'unreadable' || budget.isExceeded()
+    ? 'signature_unreadable'
+    : cmsIntegrity;
 }

@@ -1,15 +1,16 @@
 import { PDFName, PDFString } from '@cantoo/pdf-lib';
 
 import { createPdf } from '../../../../dev/fixtures/pdf/create-pdf';
-import { findField } from '../../../../dev/fixtures/pdf/signature-field';
+import { addSignatureField, findField } from '../../../../dev/fixtures/pdf/signature-field';
 import { listIntegrityStatuses } from '../../../../dev/fixtures/pdf/list-integrity-statuses';
 import { addSignature, addTimestamp } from '../../../../dev/fixtures/pdf/test-signatures';
 import { createVerificationContext } from '../../../../dev/pki/verification-context';
 import { verifyPdf } from '../verify-pdf';
 
+const setAmountEntry = (document, key, value) =>
+  findField(document, 'amount').set(PDFName.of(key), document.context.obj(value));
 const edits = {
-  form_values: (document) =>
-    findField(document, 'amount').set(PDFName.of('V'), PDFString.of('900')),
+  form_values: (document) => setAmountEntry(document, 'V', PDFString.of('900')),
   annotations: (document) => {
     const note = document.context.obj({ Subtype: 'FreeText', Rect: [72, 700, 300, 740] });
     document.getPage(0).node.Annots().push(document.context.register(note));
@@ -65,6 +66,16 @@ test.each([
 ])('FieldMDP %s %j with a new amount gives %s', async (action, fieldNames, expected) => {
   const signer = await verifyCoveredChange('form_values', { fieldLock: { action, fieldNames } });
   expect(signer.integrity).toBe(expected);
+});
+
+test.each([
+  ['is hidden', (document) => setAmountEntry(document, 'F', 2)],
+  ['is moved', (document) => setAmountEntry(document, 'Rect', [0, 0, 1, 1])],
+  ['gets a second field of its name', (document) => addSignatureField(document, 'amount')],
+])('rejects a locked field that %s', async (_, edit) => {
+  const fieldLock = { action: 'Include', fieldNames: ['amount'] };
+  const pdf = await addSignature(await addSignature(createPdf(), { fieldLock }), { edit });
+  expect(await listIntegrityStatuses(pdf)).toEqual(['modified_after_signing', 'intact']);
 });
 
 test('applies the DocMDP level of the first signer after the second', async () => {

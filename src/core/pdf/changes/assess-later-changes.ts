@@ -8,6 +8,7 @@ import type { Revision } from '../structure/revision';
 import { isPadding } from '../syntax/bytes';
 import type { Change } from './change';
 import { compareRevisions } from './compare-revisions';
+import { findUnchangedObjects, type UnchangedObjects } from './unchanged-objects';
 
 /** A signature or document timestamp whose byte range covers a whole revision. */
 export interface SignedRevision {
@@ -35,15 +36,21 @@ export async function assessLaterChanges(
 ): Promise<Map<PdfSignature, LaterChanges>> {
   const assessments = new Map<PdfSignature, LaterChanges>();
   const firstSignerIndex = signedRevisions.findIndex(isSigner);
+  if (firstSignerIndex < 0) return assessments;
+  const unchangedObjects = findUnchangedObjects([
+    ...signedRevisions.slice(firstSignerIndex).map(({ signature }) => signature.revision),
+    ...(lastRevision ? [lastRevision] : []),
+  ]);
   let assessment = NO_CHANGES;
-  for (const [index, { signature }] of [...signedRevisions.entries()].reverse()) {
-    if (firstSignerIndex < 0 || index < firstSignerIndex) break;
+  for (const [index, { signature }] of [...signedRevisions.entries()]
+    .slice(firstSignerIndex)
+    .reverse()) {
     const earlier = signedRevisions.slice(0, index + 1);
     const later = signedRevisions.slice(index + 1);
     if (assessment.status !== 'forbidden') {
       const next = later[0]?.signature.revision ?? lastRevision;
-      const changes = await listChanges(signature.revision, next, later, context);
-      const added = (changes && readOrNull(() => assessChanges(changes, earlier, later))) ?? null;
+      const changes = await listChanges(signature.revision, next, later, unchangedObjects, context);
+      const added = changes && readOrNull(() => assessChanges(changes, earlier, later));
       assessment = mergeAssessments(assessment, added);
     }
     assessments.set(signature, assessment);
@@ -57,21 +64,28 @@ function isSigner({ signature }: SignedRevision): boolean {
 
 /** Returns null when the revisions cannot be compared. */
 async function listChanges(
-  revision: Revision,
-  next: Revision | null,
-  later: SignedRevision[],
+  earlier: Revision,
+  later: Revision | null,
+  laterSignatures: SignedRevision[],
+  unchangedObjects: UnchangedObjects | null,
   context: TaskContext,
 ): Promise<Change[] | null> {
-  const { bytes } = revision.file;
-  if (isPadding(bytes, revision.length, next?.length ?? bytes.length)) return [];
-  const signedFieldNames = later.flatMap(({ signature, isAuthentic }) => {
-    const { revision, field } = signature;
-    const isCounted = isAuthentic || !signature.isDocumentTimestamp;
-    return (isCounted && field ? readOrNull(() => getFieldName(revision, field)) : null) ?? [];
-  });
-  return (
-    next && catchUnreadable(compareRevisions(revision, next, new Set(signedFieldNames), context))
+  const { bytes } = earlier.file;
+  if (isPadding(bytes, earlier.length, later?.length ?? bytes.length)) return [];
+  if (!later) return null;
+  const signedFieldNames = new Set(
+    laterSignatures.flatMap((revision) => getCountedFieldName(revision) ?? []),
   );
+  return catchUnreadable(
+    compareRevisions({ earlier, later, signedFieldNames, unchangedObjects }, context),
+  );
+}
+
+/** A signer counts in the verdict whatever its status; a document timestamp must be verified. */
+function getCountedFieldName({ signature, isAuthentic }: SignedRevision): string | null {
+  const { revision, field, isDocumentTimestamp } = signature;
+  if (!field || (isDocumentTimestamp && !isAuthentic)) return null;
+  return readOrNull(() => getFieldName(revision, field));
 }
 
 function assessChanges(

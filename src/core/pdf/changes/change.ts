@@ -1,7 +1,8 @@
 /** A difference between two revisions that is not harmless. */
 export type Change =
   | { type: 'form_values'; fieldName: string }
-  | { type: 'annotations' }
+  /** `fieldName` is set when the annotation is an existing field, which a signature can lock. */
+  | { type: 'annotations'; fieldName?: string }
   /** Never permitted. `detail` names what changed, for debugging. */
   | { type: 'content'; detail: string };
 

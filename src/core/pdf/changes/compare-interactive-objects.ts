@@ -1,7 +1,8 @@
-import { getFieldName, getForm, type InteractiveObject } from '../structure/form';
+import { getFieldName, type InteractiveObject } from '../structure/form';
 import type { Revision } from '../structure/revision';
-import { type PdfDictionary, PdfString, type PdfValue, toNumber } from '../syntax/objects';
+import { type PdfDictionary, type PdfValue, toNumber } from '../syntax/objects';
 import { ANNOTATION_CHANGE, type Change, createContentChange } from './change';
+import { hasFormDefaultChanged } from './form-defaults';
 import type { ValueComparator } from './value-comparator';
 
 /** Links and tagging. The objects under `Kids` are compared on their own. */
@@ -13,6 +14,15 @@ const HIDDEN_FLAG = 0x02;
 
 /** The names of the signature fields that a later signer or verified timestamp answers for. */
 export type SignedFieldNames = ReadonlySet<string>;
+
+/** How the two versions of one field or annotation differ. */
+interface Difference {
+  earlier: PdfDictionary;
+  later: PdfDictionary;
+  changedKeys: string[];
+  /** It is listed by other pages. */
+  hasMoved: boolean;
+}
 
 export function classifyAddedObject(
   { later }: ValueComparator,
@@ -35,10 +45,10 @@ export function classifyRemovedObject(
   { earlier }: ValueComparator,
   { dictionary }: InteractiveObject,
 ): Change[] {
-  if (earlier.getInheritedValue(dictionary, 'FT') === null) return [ANNOTATION_CHANGE];
+  const fieldType = earlier.getInheritedValue(dictionary, 'FT');
+  if (fieldType === null) return [ANNOTATION_CHANGE];
   const isEmptySignatureField =
-    earlier.getInheritedValue(dictionary, 'FT') === 'Sig' &&
-    earlier.getInheritedValue(dictionary, 'V') === null;
+    fieldType === 'Sig' && earlier.getInheritedValue(dictionary, 'V') === null;
   return [isEmptySignatureField ? ANNOTATION_CHANGE : createContentChange('removed field')];
 }
 
@@ -48,49 +58,77 @@ export function compareInteractiveObjects(
   laterObject: InteractiveObject,
   signedFieldNames: SignedFieldNames,
 ): Change[] {
-  const { earlier, later } = comparator;
-  const [earlierDictionary, laterDictionary] = [earlierObject.dictionary, laterObject.dictionary];
-  const fieldType = earlier.getInheritedValue(earlierDictionary, 'FT');
-  const changedKeys = comparator
-    .listChangedKeys(earlierDictionary, laterDictionary, IGNORED_KEYS)
-    .filter((key) => !isLockingChange(comparator, earlierDictionary, laterDictionary, key));
-  const hasMoved = earlierObject.pageIndexes.join() !== laterObject.pageIndexes.join();
-
-  if (fieldType !== later.getInheritedValue(laterDictionary, 'FT')) {
+  const [earlier, later] = [earlierObject.dictionary, laterObject.dictionary];
+  const fieldType = comparator.earlier.getInheritedValue(earlier, 'FT');
+  if (fieldType !== comparator.later.getInheritedValue(later, 'FT')) {
     return [createContentChange('field type')];
   }
-  if (fieldType === null) return changedKeys.length > 0 || hasMoved ? [ANNOTATION_CHANGE] : [];
+  if (earlierObject.ambiguousLinkCount !== laterObject.ambiguousLinkCount) {
+    return [createContentChange('link to a field or annotation')];
+  }
+  const difference: Difference = {
+    earlier,
+    later,
+    changedKeys: comparator
+      .listChangedKeys(earlier, later, IGNORED_KEYS)
+      .filter((key) => !isLockingChange(comparator, earlier, later, key)),
+    hasMoved: earlierObject.pageIndexes.join() !== laterObject.pageIndexes.join(),
+  };
+
+  if (fieldType === null)
+    return classifyAnnotationDifference(comparator, difference, earlierObject.isInFieldTree);
   if (earlierObject.isInFieldTree && !laterObject.isInFieldTree) {
     return [createContentChange('removed field')];
   }
+  return fieldType === 'Sig'
+    ? classifySignatureDifference(comparator, difference, signedFieldNames)
+    : classifyFieldDifference(comparator, difference);
+}
 
-  if (fieldType !== 'Sig') {
-    const changes =
-      hasMoved || changedKeys.some((key) => !VALUE_KEYS.has(key)) ? [ANNOTATION_CHANGE] : [];
-    const hasNewValue =
-      changedKeys.some((key) => VALUE_KEYS.has(key)) ||
-      !comparator.isEqual(
-        'V',
-        earlier.getInheritedValue(earlierDictionary, 'V'),
-        later.getInheritedValue(laterDictionary, 'V'),
-      ) ||
-      hasFormDefaultChanged(comparator, earlierDictionary);
-    if (!hasNewValue) return changes;
-    return [
-      ...changes,
-      { type: 'form_values', fieldName: getFieldName(earlier, earlierDictionary) },
-    ];
-  }
+/** In the field tree, an object without a type is a parent from which fields inherit. */
+function classifyAnnotationDifference(
+  comparator: ValueComparator,
+  { earlier, changedKeys, hasMoved }: Difference,
+  isInFieldTree: boolean,
+): Change[] {
+  if (changedKeys.length === 0 && !hasMoved && !hasFormDefaultChanged(comparator, earlier))
+    return [];
+  if (!isInFieldTree) return [ANNOTATION_CHANGE];
+  return [{ type: 'annotations', fieldName: getFieldName(comparator.earlier, earlier) }];
+}
 
+function classifyFieldDifference(
+  comparator: ValueComparator,
+  { earlier, later, changedKeys, hasMoved }: Difference,
+): Change[] {
+  const types: ('annotations' | 'form_values')[] = [];
+  if (hasMoved || changedKeys.some((key) => !VALUE_KEYS.has(key))) types.push('annotations');
+  const hasNewValue =
+    changedKeys.some((key) => VALUE_KEYS.has(key)) ||
+    !comparator.isEqual(
+      'V',
+      comparator.earlier.getInheritedValue(earlier, 'V'),
+      comparator.later.getInheritedValue(later, 'V'),
+    ) ||
+    hasFormDefaultChanged(comparator, earlier);
+  if (hasNewValue) types.push('form_values');
+  return types.map((type) => ({ type, fieldName: getFieldName(comparator.earlier, earlier) }));
+}
+
+function classifySignatureDifference(
+  comparator: ValueComparator,
+  { earlier, later, changedKeys, hasMoved }: Difference,
+  signedFieldNames: SignedFieldNames,
+): Change[] {
   if (changedKeys.length === 0 && !hasMoved) return [];
-  const wasSigned = earlier.getInheritedValue(earlierDictionary, 'V') !== null;
+  const wasSigned = comparator.earlier.getInheritedValue(earlier, 'V') !== null;
   if (wasSigned && changedKeys.includes('V')) return [createContentChange('signature value')];
   const isInvisible =
-    isInvisibleWidget(earlier, earlierDictionary) && isInvisibleWidget(later, laterDictionary);
+    isInvisibleWidget(comparator.earlier, earlier) && isInvisibleWidget(comparator.later, later);
   if (isInvisible) return [];
   if (wasSigned) return [createContentChange(`signed field /${changedKeys.join(' /')}`)];
   const keepsAppearance = !hasMoved && changedKeys.every((key) => key === 'V');
-  return keepsAppearance || isSignedWidget(later, laterDictionary, signedFieldNames)
+  return keepsAppearance || isSignedWidget(comparator.later, later, signedFieldNames)
     ? []
     : [ANNOTATION_CHANGE];
 }
@@ -105,6 +143,8 @@ function isSignedWidget(
 }
 
 function isInvisibleWidget(revision: Revision, widget: PdfDictionary): boolean {
+  // An action runs when the page opens, and can hide or show other fields.
+  if (widget.has('AA')) return false;
   if (toFlags(revision.getValue(widget, 'F')) & HIDDEN_FLAG) return true;
   // Other subtypes, and a border colour, are painted outside the rectangle.
   const isWidget = (revision.getValue(widget, 'Subtype') ?? 'Widget') === 'Widget';
@@ -130,24 +170,4 @@ function isLockingChange(
   const readLockedFlags = (revision: Revision, dictionary: PdfDictionary): number =>
     toFlags(revision.getInheritedValue(dictionary, key)) | lockFlags;
   return readLockedFlags(earlier, earlierDictionary) === readLockedFlags(later, laterDictionary);
-}
-
-/**
- * A viewer draws the value of a field that has no appearance with the defaults of the form. For
- * such a field, a new font in `/DR` changes the text that is shown.
- */
-function hasFormDefaultChanged(comparator: ValueComparator, widget: PdfDictionary): boolean {
-  const { earlier, later } = comparator;
-  const value = earlier.getInheritedValue(widget, 'V');
-  const isEmpty = value === null || (value instanceof PdfString && value.end - value.start === 2);
-  if (isEmpty || !widget.has('Rect')) return false;
-  const listDefaults = (revision: Revision): PdfValue[] => {
-    const form = getForm(revision);
-    if (widget.has('AP') && revision.getValue(form, 'NeedAppearances') !== true) return [];
-    const style = earlier.getInheritedValue(widget, 'DA') ?? revision.getValue(form, 'DA');
-    const fontName = /\/(\S+)\s+\S+\s+Tf/.exec(revision.readText(style) ?? '')?.[1] ?? '';
-    const fonts = revision.getDictionary(revision.getDictionary(form, 'DR'), 'Font');
-    return [style, revision.getValue(form, 'Q'), revision.getValue(fonts, fontName)];
-  };
-  return !comparator.isEqual('Resources', listDefaults(earlier), listDefaults(later));
 }

@@ -1,3 +1,4 @@
+import type { TaskContext } from '../../context';
 import type { PageTreeNode } from '../structure/page-tree';
 import type { Revision } from '../structure/revision';
 import type { PdfDictionary, PdfValue } from '../syntax/objects';
@@ -10,16 +11,57 @@ const INHERITABLE_KEYS = ['Resources', 'MediaBox', 'CropBox', 'Rotate'];
 const TAGGING_KEYS = ['StructParents', 'Tabs'];
 const IGNORED_PAGE_KEYS = new Set(['Annots', ...METADATA_KEYS, ...TAGGING_KEYS]);
 const IGNORED_BRANCH_KEYS = new Set(['Kids', ...METADATA_KEYS]);
+const IGNORED_PAGE_KEYS_AND_PARENT = new Set([...IGNORED_PAGE_KEYS, 'Parent']);
 
-/** Compares two nodes at the same position of the page tree, without their annotations. */
-export function comparePageTreeNodes(
+/** Compares two page trees of the same size, without their annotations, up to the first change. */
+export async function comparePageTrees(
+  comparator: ValueComparator,
+  earlierNodes: PageTreeNode[],
+  laterNodes: PageTreeNode[],
+  context: TaskContext,
+): Promise<Change[]> {
+  const { budget } = comparator.later.file;
+  for (const [index, earlier] of earlierNodes.entries()) {
+    const later = laterNodes[index];
+    if (!later || !hasSamePosition(earlier, later)) return [createContentChange('page tree')];
+    if (!isUnchangedPage(comparator, earlier, later)) {
+      const changes = compareNodes(comparator, earlier, later);
+      if (changes.length > 0) return changes;
+    }
+    if (budget.isYieldDue()) await context.yieldControl?.();
+  }
+  return [];
+}
+
+function hasSamePosition(earlier: PageTreeNode, later: PageTreeNode): boolean {
+  return (
+    earlier.depth === later.depth &&
+    earlier.isPage === later.isPage &&
+    earlier.hasAmbiguousLink === later.hasAmbiguousLink
+  );
+}
+
+/** The `/Parent` of such a page is the node that lists it, which is compared on its own. */
+function isUnchangedPage(
+  { unchangedObjects }: ValueComparator,
+  earlier: PageTreeNode,
+  later: PageTreeNode,
+): boolean {
+  return (
+    earlier.isPage &&
+    earlier.dictionary === later.dictionary &&
+    !earlier.hasForeignParent &&
+    !later.hasForeignParent &&
+    !later.hasAmbiguousLink &&
+    (unchangedObjects?.hasEntries(earlier.dictionary, IGNORED_PAGE_KEYS_AND_PARENT) ?? false)
+  );
+}
+
+function compareNodes(
   comparator: ValueComparator,
   earlier: PageTreeNode,
   later: PageTreeNode,
 ): Change[] {
-  if (earlier.depth !== later.depth || earlier.isPage !== later.isPage) {
-    return [createContentChange('page tree')];
-  }
   const ignoredKeys = earlier.isPage ? IGNORED_PAGE_KEYS : IGNORED_BRANCH_KEYS;
   const changedKeys = comparator.listChangedKeys(earlier.dictionary, later.dictionary, ignoredKeys);
   const hasAttributeChanged = (key: string): boolean =>

@@ -19,7 +19,7 @@ import { listIntegrityStatuses } from '../../../../dev/fixtures/pdf/list-integri
 import { addSignature, addTimestamp } from '../../../../dev/fixtures/pdf/test-signatures';
 import { unlistedTimestampAuthority } from '../../../../dev/pki/authorities';
 
-const { AmountField, Catalog, Content, Font, Form, Resources } = ObjectNumber;
+const { AmountField, Catalog, Content, Font, Form, Page, Pages, Resources } = ObjectNumber;
 const INTACT = ['intact'];
 const MODIFIED = ['modified_after_signing'];
 const appearance = { rect: [0, 0, 595, 842], lines: ['Pay 900 euro'] };
@@ -29,6 +29,8 @@ const set = (dictionary, key, value) =>
   dictionary.set(PDFName.of(key), dictionary.context.obj(value));
 const getPage = (document) => document.getPage(0).node;
 const getForm = (document) => document.catalog.AcroForm();
+const replaceDefaultFont = (document) =>
+  set(getForm(document), 'DR', { Font: { F1: { BaseFont: 'Symbol' } } });
 
 /** Signs the contract with `signedObjects` in it, then appends `change`: objects or an edit. */
 async function verifyChange(change, signedObjects = {}) {
@@ -142,6 +144,22 @@ describe('incremental saving', () => {
       (document) => addSignatureField(document, 'amount'),
     ],
     [
+      'an invisible signature field with an action',
+      (document) => set(addSignatureField(document, 'empty'), 'AA', { PO: { S: 'Hide' } }),
+    ],
+    [
+      'an annotation that is written as a stream',
+      {
+        [Form]: '<< /Fields [8 0 R 11 0 R 90 0 R] >>',
+        90: createStream('/Subtype /Widget /FT /Tx /T (cover) /V (900) /Rect [0 0 595 842]', ''),
+      },
+    ],
+    [
+      'a page that is listed with a wrong generation',
+      { [Pages]: '<< /Type /Pages /Kids [3 1 R] /Count 1 /MediaBox [0 0 595 842] >>' },
+    ],
+    ['a field that is listed with a wrong generation', { [Form]: '<< /Fields [8 1 R 11 0 R] >>' }],
+    [
       'an object with a duplicate key',
       { [Font]: '<< /BaseFont /Symbol /Type /Font /Subtype /Type1 /BaseFont /Helvetica >>' },
     ],
@@ -254,7 +272,53 @@ describe('shadow documents', () => {
     [
       'a new /DR font for a field without an appearance',
       { [AmountField]: formatAmountField('/V (100)') },
-      (document) => set(getForm(document), 'DR', { Font: { F1: { BaseFont: 'Symbol' } } }),
+      replaceDefaultFont,
+    ],
+    [
+      'a missing font that page content marked as an image names',
+      {
+        [Form]: '<< /Fields [8 0 R] /DR 6 0 R >>',
+        [Content]: createStream('/Subtype /Image', 'BT /F2 9 Tf (100) Tj ET'),
+      },
+      { [Resources]: `<< /Font << /F1 5 0 R /F2 ${OTHER_FONT} >> >>` },
+    ],
+    [
+      'a missing font that a nested form XObject names',
+      {
+        ...drawsXObject,
+        [Form]: '<< /Fields [8 0 R] /DR << /Font 21 0 R >> >>',
+        [Resources]: '<< /XObject << /X1 20 0 R >> >>',
+        20: createStream('/Subtype /Form /Resources << /Font 21 0 R >>', 'BT /F2 9 Tf (1) Tj ET'),
+        21: '<< >>',
+      },
+      { 21: `<< /F2 ${OTHER_FONT} >>` },
+    ],
+    [
+      'a new /DR font for a field whose /AP is empty',
+      { [AmountField]: formatAmountField('/V (100) /AP << >>') },
+      replaceDefaultFont,
+    ],
+    [
+      'a new /DR font that /DA selects last, with an escape',
+      { [AmountField]: formatAmountField('/V (100) /DA (/F2 1 Tf /F#31 12 Tf)') },
+      replaceDefaultFont,
+    ],
+    [
+      'a new /DR font for free text without an appearance',
+      {
+        [Form]: '<< /Fields [] /DR << /Font << /F1 5 0 R >> >> >>',
+        [AmountField]: '<< /Subtype /FreeText /Rect [0 0 99 99] /Contents (100) /DA (/F1 9 Tf) >>',
+      },
+      replaceDefaultFont,
+    ],
+    [
+      'replaced content of a page that is written as a stream',
+      {
+        [Pages]: '<< /Type /Pages /Kids [3 0 R 20 0 R] /Count 2 /MediaBox [0 0 595 842] >>',
+        20: createStream('/Type /Page /Parent 2 0 R /Contents 21 0 R', ''),
+        21: createPageContent('(Pay 100 euro) Tj'),
+      },
+      { 21: createPageContent('(Pay 900 euro) Tj') },
     ],
     [
       'a hidden value that /NeedAppearances reveals',

@@ -1,8 +1,6 @@
-import type { TaskContext } from '../../context';
 import { getForm } from '../structure/form';
 import type { Revision } from '../structure/revision';
-import type { PdfDictionary, PdfStream } from '../syntax/objects';
-import { decodeNameEscapes } from '../syntax/parser';
+import type { PdfDictionary } from '../syntax/objects';
 
 /**
  * The form's default resources. LibreOffice shares this dictionary with the pages, so a signing
@@ -15,7 +13,6 @@ export interface FormResources {
 
 /** A resource of these categories has no effect until a content stream names it. */
 const CATEGORY_KEYS = ['Font', 'XObject', 'Encoding'];
-const NAME_PATTERN = /\/([^\0\t\n\f\r ()<>[\]{}/%]*)/g;
 
 export function readFormResources(revision: Revision): FormResources {
   const dictionary = revision.getDictionary(getForm(revision), 'DR');
@@ -34,23 +31,4 @@ export function listAddedResourceNames(
   if (parent === categories.get('Font') || parent === categories.get('XObject')) return [key];
   const category = parent === dictionary ? categories.get(key) : null;
   return category ? [...category.keys()] : null;
-}
-
-/** Signed content can name a missing resource, which then appears when it is defined. */
-export async function usesResourceName(
-  revision: Revision,
-  streams: ReadonlySet<PdfStream>,
-  names: ReadonlySet<string>,
-  { crypto, yieldControl }: TaskContext,
-): Promise<boolean> {
-  if (names.size === 0) return false;
-  for (const stream of streams) {
-    if (stream.dictionary.get('Subtype') === 'Image') continue;
-    const text = crypto.decodeLatin1(revision.decodeStream(stream));
-    for (const [, name = ''] of text.matchAll(NAME_PATTERN)) {
-      if (names.has(decodeNameEscapes(name))) return true;
-    }
-    await yieldControl?.();
-  }
-  return false;
 }

@@ -50,22 +50,21 @@ export function isReordered(
 }
 
 /** Viewers give fields of the same name one value, so a new field can change an existing one. */
-export function reusesFieldName(
+export function listReusedFieldNames(
   { later: revision }: ValueComparator,
   pairs: InteractivePairs['pairs'],
-): boolean {
+): string[] {
   const addedNames = new Set(
     pairs.flatMap(({ earlier, later }) =>
       earlier ? [] : getFieldName(revision, later.dictionary),
     ),
   );
-  return (
-    addedNames.size > 0 &&
-    pairs.some(
-      ({ earlier, later: { dictionary } }) =>
-        earlier &&
-        (revision.getInheritedValue(dictionary, 'FT') ?? 'Sig') !== 'Sig' &&
-        addedNames.has(getFieldName(revision, dictionary)),
+  if (addedNames.size === 0) return [];
+  return pairs
+    .filter(
+      ({ earlier, later }) =>
+        earlier && (revision.getInheritedValue(later.dictionary, 'FT') ?? 'Sig') !== 'Sig',
     )
-  );
+    .map(({ later }) => getFieldName(revision, later.dictionary))
+    .filter((name) => addedNames.has(name));
 }

@@ -1,7 +1,6 @@
 import { areBytesEqual } from '../../bytes';
 import type { Revision } from '../structure/revision';
 import {
-  type IndirectObject,
   type PdfDictionary,
   PdfReference,
   PdfStream,
@@ -11,6 +10,7 @@ import {
 } from '../syntax/objects';
 import { decodeString } from '../syntax/strings';
 import { type FormResources, listAddedResourceNames, readFormResources } from './form-resources';
+import type { UnchangedObjects } from './unchanged-objects';
 
 /** Everything under these keys is painted. */
 const PAINTED_KEYS = new Set(['Resources', 'Contents', 'Group', 'AP', 'MK', 'OC', 'OCProperties']);
@@ -33,8 +33,6 @@ export class ValueComparator {
   readonly counterparts = new Map<PdfValue, PdfValue>();
   /** Names that the painted resources gained because they share a dictionary with the form's `/DR`. */
   readonly addedResourceNames = new Set<string>();
-  /** Of the earlier revision. */
-  readonly paintedStreams = new Set<PdfStream>();
   private readonly equalLinkedValues = new Map<PdfValue, PdfValue>();
   private readonly equalPaintedValues = new Map<PdfValue, PdfValue>();
   /** An optional content group is selected by its object number, not by its value. */
@@ -44,6 +42,7 @@ export class ValueComparator {
   constructor(
     readonly earlier: Revision,
     readonly later: Revision,
+    readonly unchangedObjects: UnchangedObjects | null,
   ) {
     this.layerNumbers = new Set([earlier, later].flatMap(listLayerNumbers));
     this.formResources = readFormResources(later);
@@ -81,11 +80,10 @@ export class ValueComparator {
   /** Compares the top level of `pair` and adds its children to `pending`. */
   private comparePair(pair: Pair, pending: Pair[], assumptions: Pair[]): boolean {
     const { isPainted } = pair;
-    if (isPainted && pair.earlier === pair.later && pair.earlier instanceof PdfReference) {
-      const object = this.earlier.getObject(pair.earlier.number);
-      if (object && object === this.later.getObject(pair.earlier.number))
-        return this.compareSharedObject(object, pending, assumptions);
-    }
+    // A link that is not painted often leads to a page, and so to the whole document.
+    const isSharedReference = pair.earlier === pair.later && pair.earlier instanceof PdfReference;
+    if (isPainted && isSharedReference && this.unchangedObjects?.hasValue(pair.earlier))
+      return true;
     const earlier = this.earlier.resolve(pair.earlier);
     const later = this.later.resolve(pair.later);
     if (earlier !== pair.earlier || later !== pair.later) {
@@ -125,7 +123,6 @@ export class ValueComparator {
     } else if (earlier instanceof PdfStream) {
       if (!(later instanceof PdfStream) || !this.isDataEqual(earlier, later)) return false;
       budget.countSteps(1 + earlier.dictionary.size + later.dictionary.size);
-      if (isPainted) this.paintedStreams.add(earlier);
       for (const key of listKeys(earlier.dictionary, later.dictionary)) {
         if (key !== 'Length') addPair(earlier.dictionary.get(key), later.dictionary.get(key), key);
       }
@@ -133,31 +130,12 @@ export class ValueComparator {
     return true;
   }
 
-  /** Most objects are the same bytes in both revisions, and can differ only through a reference. */
-  private compareSharedObject(
-    { value, references }: IndirectObject,
-    pending: Pair[],
-    assumptions: Pair[],
-  ): boolean {
-    if (references.length > 0) {
-      if (this.equalPaintedValues.get(value) === value) return true;
-      this.equalPaintedValues.set(value, value);
-      assumptions.push({ earlier: value, later: value, isPainted: true });
-      this.later.file.budget.countSteps(references.length);
-      for (const reference of references)
-        pending.push({ earlier: reference, later: reference, isPainted: true });
-    }
-    if (!(value instanceof PdfStream)) return true;
-    this.paintedStreams.add(value);
-    return this.isDataEqual(value, value);
-  }
-
   private areReferencesCompatible({ earlier, later }: Pair): boolean {
     const earlierNumber = earlier instanceof PdfReference ? earlier.number : null;
     const laterNumber = later instanceof PdfReference ? later.number : null;
     const isLayer = this.layerNumbers.has(earlierNumber) || this.layerNumbers.has(laterNumber);
     if (isLayer && earlierNumber !== laterNumber) return false;
-    return hasWrongGeneration(this.earlier, earlier) === hasWrongGeneration(this.later, later);
+    return this.earlier.hasWrongGeneration(earlier) === this.later.hasWrongGeneration(later);
   }
 
   private areStringsEqual(earlier: PdfString, later: PdfString): boolean {
@@ -191,11 +169,4 @@ function listLayerNumbers(revision: Revision): number[] {
   return toArray(revision.getValue(properties, 'OCGs')).flatMap((layer) =>
     layer instanceof PdfReference ? layer.number : [],
   );
-}
-
-/** Some viewers follow such a reference, and others read it as null. */
-function hasWrongGeneration(revision: Revision, value: PdfValue): boolean {
-  if (!(value instanceof PdfReference)) return false;
-  const object = revision.getObject(value.number);
-  return object !== null && object.reference.generation !== value.generation;
 }

@@ -45,8 +45,9 @@ export function readPermissions(signature: PdfSignature): Permissions {
 
 export function isPermitted(change: Change, { level, fieldLocks }: Permissions): boolean {
   if (change.type === 'content') return false;
-  if (change.type === 'annotations') return level >= Level.Annotating;
-  return level >= Level.FormFilling && !fieldLocks.some((lock) => isLocked(change.fieldName, lock));
+  const { type, fieldName } = change;
+  if (level < (type === 'annotations' ? Level.Annotating : Level.FormFilling)) return false;
+  return fieldName === undefined || !fieldLocks.some((lock) => isLocked(fieldName, lock));
 }
 
 function isLocked(fieldName: string, { action, fieldNames }: FieldLock): boolean {

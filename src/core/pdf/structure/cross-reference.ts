@@ -122,7 +122,8 @@ function readStreamSection(source: SectionSource, offset: number): CrossReferenc
   const { bytes, budget, headerOffset } = source;
   const parser = new Parser(bytes, offset, budget);
   const reference = parser.readObjectHeader();
-  const stream = reference && parser.readObjectBody(reference);
+  // ISO 32000-2 §7.5.8.2: the strings of a cross-reference stream are not encrypted.
+  const stream = reference && parser.readObjectBody(reference, { isEncrypted: false });
   if (!(stream instanceof PdfStream)) throw createSectionError(offset);
   const trailer = stream.dictionary;
   const readIntegers = (key: string): number[] =>

@@ -18,6 +18,8 @@ export interface InteractiveObject {
   /** The index of each page tree node that lists it in `/Annots`. */
   pageIndexes: number[];
   isInFieldTree: boolean;
+  /** How many of the arrays that list it do so in a way that only some viewers accept. */
+  ambiguousLinkCount: number;
 }
 
 export function getForm(revision: Revision): PdfDictionary | null {
@@ -41,12 +43,15 @@ export function listInteractiveObjects(
       objectNumber: value instanceof PdfReference ? value.number : null,
       pageIndexes: [],
       isInFieldTree: false,
+      ambiguousLinkCount: 0,
     };
+    if (revision.isAmbiguousLink(value)) object.ambiguousLinkCount++;
     objects.set(dictionary, object);
     return object;
   };
 
   pages.forEach(({ dictionary }, index) => {
+    if (!dictionary.has('Annots')) return;
     for (const annotation of addObjects(dictionary, 'Annots')) {
       if (annotation.pageIndexes.at(-1) !== index) annotation.pageIndexes.push(index);
     }

@@ -46,8 +46,17 @@ export class ObjectStream {
       const value = parser.readValue();
       const isAmbiguous = parser.isAmbiguous || this.container.isAmbiguous || this.hasDuplicates;
       const { start, end } = this.container;
+      const streamNumber = this.container.reference.number;
       const reference = new PdfReference(objectNumber, 0);
-      object = { reference, value, references: parser.references, start, end, isAmbiguous };
+      object = {
+        reference,
+        value,
+        references: parser.references,
+        start,
+        end,
+        streamNumber,
+        isAmbiguous,
+      };
       this.objects.set(index, object);
     }
     return object;

@@ -54,6 +54,14 @@ export class PdfFile {
     if (!reference) return null;
     const value = parser.readObjectBody(reference);
     const { references, isAmbiguous } = parser;
-    return { reference, value, references, start, end: parser.offset, isAmbiguous };
+    return {
+      reference,
+      value,
+      references,
+      start,
+      end: parser.offset,
+      streamNumber: null,
+      isAmbiguous,
+    };
   }
 }

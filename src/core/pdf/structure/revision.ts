@@ -10,7 +10,7 @@ import {
   toArray,
   toDictionary,
 } from '../syntax/objects';
-import { decodeStreamData, measureStreamData } from '../syntax/streams';
+import { decodeStreamData, isStreamLength, measureStreamData } from '../syntax/streams';
 import { decodeString, decodeText } from '../syntax/strings';
 import type { CrossReferenceEntry, CrossReferenceSection } from './cross-reference';
 import { createDecryptor, type Decryptor } from './decryption';
@@ -90,6 +90,18 @@ export class Revision {
     return resolved;
   }
 
+  /** Some viewers follow such a reference, and others read it as null. */
+  hasWrongGeneration(value: PdfValue): boolean {
+    if (!(value instanceof PdfReference)) return false;
+    const object = this.getObject(value.number);
+    return object !== null && object.reference.generation !== value.generation;
+  }
+
+  /** Whether only some viewers accept `value` as a page, a field or an annotation. */
+  isAmbiguousLink(value: PdfValue): boolean {
+    return this.hasWrongGeneration(value) || this.resolve(value) instanceof PdfStream;
+  }
+
   getObject(objectNumber: number): IndirectObject | null {
     let object = this.objects.get(objectNumber);
     if (object === undefined) {
@@ -116,6 +128,10 @@ export class Revision {
   getStoredSize(stream: PdfStream): number {
     const length = this.getValue(stream.dictionary, 'Length');
     return measureStreamData(this.bytes, stream, length, this.file.budget);
+  }
+
+  hasCorrectLength({ dictionary, dataStart }: PdfStream): boolean {
+    return isStreamLength(this.bytes, dataStart, this.getValue(dictionary, 'Length'));
   }
 
   decryptStream(stream: PdfStream): Uint8Array {

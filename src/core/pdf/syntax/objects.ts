@@ -48,12 +48,16 @@ export interface IndirectObject {
   /** Offsets in the file; for a compressed object, those of its object stream. */
   start: number;
   end: number;
+  /** The number of the object stream that holds it; null when it is not compressed. */
+  streamNumber: number | null;
   /** It has a syntax error, which viewers can repair in different ways. */
   isAmbiguous: boolean;
 }
 
+/** Where a dictionary is expected, some viewers accept that of a stream. */
 export function toDictionary(value: PdfValue | undefined): PdfDictionary | null {
-  return value instanceof Map ? value : null;
+  if (value instanceof Map) return value;
+  return value instanceof PdfStream ? value.dictionary : null;
 }
 
 export function toArray(value: PdfValue | undefined): PdfValue[] {

@@ -1,6 +1,7 @@
 import { MAX_STRUCTURE_DEPTH } from '../../limits';
 import { type Budget, createPdfError, STEPS_PER_PARSED_VALUE } from '../budget';
 import { CHARACTER_CLASSES, hasTextAt, REGULAR, WHITESPACE } from './bytes';
+import { decodeNameEscapes } from './names';
 import { type PdfDictionary, PdfReference, PdfStream, PdfString, type PdfValue } from './objects';
 
 const LINE_FEED = 0x0a;
@@ -26,11 +27,6 @@ const UNCOUNTED_RUN_LENGTH = 32;
 const MAX_RUN_LENGTH = 2 ** 21;
 const RUN_BYTES_PER_STEP = 2;
 const STEPS_PER_DICTIONARY = 20;
-
-export function decodeNameEscapes(name: string): string {
-  if (!name.includes('#')) return name;
-  return name.replace(/#([\da-f]{2})/gi, (_, hex) => String.fromCharCode(parseInt(hex, 16)));
-}
 
 /** Parses objects from `offset`. Like a viewer, it continues past tokens that do not belong. */
 export class Parser {
@@ -102,15 +98,15 @@ export class Parser {
   }
 
   /** Reads what follows an object header. For a stream, `offset` stops at its data. */
-  readObjectBody(owner: PdfReference): PdfValue {
-    this.owner = owner;
+  readObjectBody(reference: PdfReference, { isEncrypted } = { isEncrypted: true }): PdfValue {
+    this.owner = isEncrypted ? reference : null;
     if (this.readKeyword('endobj')) return null;
     const value = this.readValue();
     if (!(value instanceof Map) || !this.readKeyword('stream')) return value;
     while (this.bytes[this.offset] === SPACE) this.offset++;
     if (this.bytes[this.offset] === CARRIAGE_RETURN) this.offset++;
     if (this.bytes[this.offset] === LINE_FEED) this.offset++;
-    return new PdfStream(value, this.offset, owner);
+    return new PdfStream(value, this.offset, reference);
   }
 
   readValue(depth = 1): PdfValue {

@@ -17,6 +17,16 @@ const INFLATE_SLICE_SIZE = 16_384;
 const FIRST_PNG_PREDICTOR = 10;
 const PngFilter = { Sub: 1, Up: 2, Average: 3, Paeth: 4 } as const;
 
+/** Whether `endstream` follows `length` bytes of data. */
+export function isStreamLength(
+  bytes: Uint8Array,
+  dataStart: number,
+  length: PdfValue | undefined,
+): length is number {
+  if (typeof length !== 'number' || length < 0) return false;
+  return hasTextAt(bytes, 'endstream', skipPadding(bytes, dataStart + length));
+}
+
 /** Returns the size of the stored data. When `length` is wrong, viewers read up to `endstream`. */
 export function measureStreamData(
   bytes: Uint8Array,
@@ -24,9 +34,7 @@ export function measureStreamData(
   length: PdfValue | undefined,
   budget: Budget,
 ): number {
-  if (typeof length === 'number' && length >= 0) {
-    if (hasTextAt(bytes, 'endstream', skipPadding(bytes, dataStart + length))) return length;
-  }
+  if (isStreamLength(bytes, dataStart, length)) return length;
   const keywordOffset = findText(bytes, 'endstream', dataStart);
   const size = (keywordOffset < 0 ? bytes.length : keywordOffset) - dataStart;
   budget.countScannedBytes(size);
