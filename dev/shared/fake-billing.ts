@@ -20,7 +20,7 @@ export async function readLedger(storage: KeyValueStore): Promise<OwnedProduct[]
 export function createFakeBilling(storage: KeyValueStore, getCurrentTime: () => Date): Billing {
   async function waitForStore(): Promise<ControlSettings['billingMode']> {
     const { billingMode, billingDelayMs } = await readControlSettings(storage);
-    await new Promise((resolve) => setTimeout(resolve, billingDelayMs));
+    if (billingDelayMs > 0) await new Promise((resolve) => setTimeout(resolve, billingDelayMs));
     return billingMode;
   }
 

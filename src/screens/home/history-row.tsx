@@ -40,8 +40,9 @@ export const HistoryRow = memo(function HistoryRow({
   const { summary, openedTime } = useRowTexts(entry, section);
 
   function openDocument(): void {
-    if (isSwiped.current) swipeable.current?.close();
-    else router.navigate({ pathname: '/document/[id]', params: { id: source.id } });
+    // The release that ends a swipe, or the tap that closes the row, does not open it.
+    if (isSwiped.current) return;
+    router.navigate({ pathname: '/document/[id]', params: { id: source.id } });
   }
 
   function requestDeletion(): void {
