@@ -3,8 +3,10 @@ import path from 'node:path';
 import { parseArgs } from 'node:util';
 
 import type { VerificationContext } from '../src/core/context';
+import { createAnchorList } from './inspect/create-anchor-list';
 import { inspectFile } from './inspect/inspect-file';
-import { createAnchorList, loadTrustLists } from './inspect/load-trust-lists';
+import { createFailureReport } from './inspect/report';
+import { loadTrustLists } from './load-trust-lists';
 import { nodeCrypto } from './node-crypto';
 
 const USAGE =
@@ -43,8 +45,7 @@ async function runCommand(): Promise<void> {
       const { report } = await inspectFile(resolveArgument(filePath), context);
       console.log(JSON.stringify({ filePath, ...report }));
     } catch (error) {
-      // Not a refusal by the core: the file cannot be read, or the core has a bug.
-      console.log(JSON.stringify({ filePath, errorCode: 'failed', errorMessage: String(error) }));
+      console.log(JSON.stringify({ filePath, ...createFailureReport(error) }));
       console.error(error);
       process.exitCode = 1;
     }

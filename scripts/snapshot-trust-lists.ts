@@ -1,17 +1,15 @@
 // Writes the trust lists that a release ships. See docs/trust-lists.md.
-import { mkdir, readFile, writeFile } from 'node:fs/promises';
+import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { acceptTrustList } from '../src/core/trust-list/accept-trust-list';
 import {
   OFFICIAL_TRUST_LIST_SOURCES,
   type TrustListSource,
 } from '../src/core/trust-list/official-sources';
 import type { TrustList } from '../src/core/trust-list/schema';
-import { nodeCrypto } from './node-crypto';
+import { loadTrustList } from './load-trust-lists';
 
 export const SNAPSHOT_DIRECTORY = path.join(__dirname, '../assets/trust-lists');
-const DOWNLOAD_TIMEOUT_MS = 60_000;
 
 export interface SnapshotOptions {
   /** Holds `<source id>.xml`. Without it, the lists are downloaded from their publishers. */
@@ -29,7 +27,7 @@ export async function snapshotTrustLists({
   const snapshots = await Promise.all(
     sources.map(async (source) => ({
       id: source.id,
-      list: await loadList(source, inputDirectory),
+      list: await loadTrustList(source, inputDirectory),
     })),
   );
   await mkdir(outputDirectory, { recursive: true });
@@ -37,22 +35,6 @@ export async function snapshotTrustLists({
     await writeFile(path.join(outputDirectory, `${id}.json`), JSON.stringify(list));
   }
   return snapshots.map(({ list }) => list);
-}
-
-async function loadList(source: TrustListSource, inputDirectory?: string): Promise<TrustList> {
-  const location = inputDirectory ? path.join(inputDirectory, `${source.id}.xml`) : source.url;
-  try {
-    const bytes = inputDirectory ? await readFile(location) : await downloadList(location);
-    return await acceptTrustList(bytes, source, null, { crypto: nodeCrypto });
-  } catch (error) {
-    throw new Error(`Trust list ${location} is unusable: ${String(error)}`, { cause: error });
-  }
-}
-
-async function downloadList(url: string): Promise<Uint8Array> {
-  const response = await fetch(url, { signal: AbortSignal.timeout(DOWNLOAD_TIMEOUT_MS) });
-  if (!response.ok) throw new Error(`HTTP status ${response.status}`);
-  return new Uint8Array(await response.arrayBuffer());
 }
 
 async function runCommand(): Promise<void> {

@@ -26,11 +26,13 @@ function applyMatcher(
   actual: unknown,
 ): boolean | null {
   if (Array.isArray(anyOf)) return anyOf.some((option) => isMatch(option, actual));
-  if (typeof matches === 'string')
+  if (typeof matches === 'string') {
     return typeof actual === 'string' && new RegExp(matches).test(actual);
+  }
   if (typeof min === 'number') return typeof actual === 'number' && actual >= min;
-  if (typeof decimal === 'string')
+  if (typeof decimal === 'string') {
     return DECIMAL.test(String(actual)) && Big(decimal).eq(String(actual));
+  }
   return null;
 }
 

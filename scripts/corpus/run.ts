@@ -4,7 +4,7 @@ import path from 'node:path';
 
 import type { VerificationContext } from '../../src/core/context';
 import { inspectFile } from '../inspect/inspect-file';
-import { loadTrustLists } from '../inspect/load-trust-lists';
+import { loadTrustLists } from '../load-trust-lists';
 import { nodeCrypto } from '../node-crypto';
 import { CORPUS_DIRECTORY, TRUST_LIST_DIRECTORY } from '../shared-data';
 import { compareWithOpenssl } from './compare-with-openssl';

@@ -72,20 +72,26 @@ export function createReport({ inspection, content }: InspectedDocument): Report
   };
 }
 
+const EMPTY_REPORT: Report = {
+  exceededLimit: null,
+  envelopeType: null,
+  nestingDepth: null,
+  innerMime: null,
+  innerSha256: null,
+  verdict: null,
+  isInvoice: null,
+  invoiceWarningCount: null,
+  signers: [],
+  documentTimestamps: [],
+  invoices: [],
+  durationMs: null,
+};
+
 export function createRefusalReport({ code, message, exceededLimit }: InspectionError): Report {
-  return {
-    errorCode: code,
-    errorMessage: message,
-    exceededLimit,
-    envelopeType: null,
-    nestingDepth: null,
-    innerMime: null,
-    innerSha256: null,
-    verdict: null,
-    isInvoice: null,
-    invoiceWarningCount: null,
-    signers: [],
-    documentTimestamps: [],
-    invoices: [],
-  };
+  return { errorCode: code, errorMessage: message, ...EMPTY_REPORT, exceededLimit };
+}
+
+/** For an unreadable path or a bug. Any code of the core would claim something about the content. */
+export function createFailureReport(error: unknown): Report {
+  return { errorCode: 'failed', errorMessage: String(error), ...EMPTY_REPORT };
 }

@@ -3,23 +3,10 @@ import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { readSubjectKey } from '../../src/core/certificate/parse-certificate';
-import { acceptTrustList } from '../../src/core/trust-list/accept-trust-list';
-import { OFFICIAL_TRUST_LIST_SOURCES } from '../../src/core/trust-list/official-sources';
 import type { TrustAnchor, TrustList } from '../../src/core/trust-list/schema';
-import { nodeCrypto } from '../node-crypto';
 
 const EPOCH = new Date(0).toISOString();
 const PEM_CERTIFICATE = /-----BEGIN CERTIFICATE-----[^-]+-----END CERTIFICATE-----/g;
-
-/** Reads `it.xml` and `ro.xml`, and accepts them by the app's own rules. */
-export function loadTrustLists(directory: string): Promise<TrustList[]> {
-  return Promise.all(
-    OFFICIAL_TRUST_LIST_SOURCES.map(async (source) => {
-      const bytes = await readFile(path.join(directory, `${source.id}.xml`));
-      return acceptTrustList(bytes, source, null, { crypto: nodeCrypto });
-    }),
-  );
-}
 
 async function readAnchors(pemPath: string): Promise<TrustAnchor[]> {
   const blocks = (await readFile(pemPath, 'utf8')).match(PEM_CERTIFICATE);
