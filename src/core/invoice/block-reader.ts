@@ -1,9 +1,9 @@
 import { sanitizeText } from '../text/sanitize-text';
 import { FIELD_TYPES, type FieldName, type FieldType } from './fields';
 import type { DetailField } from './model';
-import { getChildElements, getElementText, type XmlElement } from './parse-markup';
 import { parseDate, parseDateTime, parseDecimal } from './parse-values';
 import type { ContentFault, InvoiceSection, InvoiceWarning, WarningLocation } from './warning';
+import { getChildElements, getElementText, type XmlElement } from './xml-element';
 
 /** The longest text of the schemas has 1,000 characters. */
 const MAX_TEXT_LENGTH = 5000;

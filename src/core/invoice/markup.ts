@@ -1,10 +1,8 @@
 const PREFIX = String.raw`(?:[^ \t\r\n<>:/!?]+:)?`;
 /** The rest of a tag after its name. A quoted value can hold `>`. */
 export const ATTRIBUTES = String.raw`[^"'<>]*(?:(?:"[^"<]*"|'[^'<]*')[^"'<>]*)*`;
-const SIGNATURE_TAG_PATTERN = new RegExp(
-  String.raw`<(/?)${PREFIX}Signature(?=[ \t\r\n/>])${ATTRIBUTES}>`,
-  'g',
-);
+const SIGNATURE_TAG_PATTERN = createTagPattern('Signature');
+const BODY_TAG_PATTERN = createTagPattern('FatturaElettronicaBody');
 const ROOT_PATTERN = new RegExp(`^<${PREFIX}FatturaElettronica(Semplificata)?(?:[\\s/>]|$)`);
 const MAX_ROOT_NAME_LENGTH = 256;
 
@@ -20,6 +18,11 @@ export interface InvoiceMarkup {
   markup: string;
   isSimplified: boolean;
   hasDoctype: boolean;
+}
+
+/** Matches the start and end tags of an element, and captures the `/` of an end tag. */
+function createTagPattern(localName: string): RegExp {
+  return new RegExp(String.raw`<(/?)${PREFIX}${localName}(?=[ \t\r\n/>])${ATTRIBUTES}>`, 'g');
 }
 
 /**
@@ -102,6 +105,18 @@ function wrapLineBreaks(text: string): string {
 
 function escapeText(text: string): string {
   return text.replaceAll('&', '&amp;').replaceAll('<', '&lt;');
+}
+
+/** Where each invoice of the file starts. Empty when their start and end tags do not alternate. */
+export function findBodyOffsets(markup: string): number[] {
+  const offsets: number[] = [];
+  let isBodyOpen = false;
+  for (const { 0: tag, 1: endMarker, index } of markup.matchAll(BODY_TAG_PATTERN)) {
+    if (Boolean(endMarker) !== isBodyOpen) return [];
+    if (!endMarker) offsets.push(index);
+    isBodyOpen = !endMarker && !tag.endsWith('/>');
+  }
+  return offsets;
 }
 
 /** Returns a function that cuts the named elements out of markup without scanning their tags. */

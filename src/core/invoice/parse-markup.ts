@@ -2,21 +2,23 @@ import { XMLParser, XMLValidator } from 'fast-xml-parser';
 
 import { MAX_STRUCTURE_DEPTH } from '../limits';
 import { repairMarkup } from './repair-markup';
+import { sliceMarkup, type MarkupSlice } from './slice-markup';
+import type { Steps } from './steps';
 import type { MarkupFault } from './warning';
+import { getChildElements, mergeElements, type XmlElement } from './xml-element';
 
-/** A leaf's text, or children by local name with the element's own text under `#text`. */
-export type XmlElement = string | { [localName: string]: XmlElement | XmlElement[] };
-
-export interface ParsedMarkup {
+interface ParsedMarkup {
   root: XmlElement;
   fault: MarkupFault | null;
 }
+
+const ROOT_NAMES = ['FatturaElettronica', 'FatturaElettronicaSemplificata'];
 
 const parser = new XMLParser({
   removeNSPrefix: true,
   parseTagValue: false,
   trimValues: false,
-  // The parser's decoder would also expand entity definitions; see `decodeReferences`.
+  // The parser's decoder would also expand entity definitions; see `getElementText`.
   processEntities: false,
   maxNestedTags: MAX_STRUCTURE_DEPTH - 1,
   // Otherwise megabytes of base64 are concatenated one character at a time.
@@ -25,59 +27,44 @@ const parser = new XMLParser({
 });
 
 /** Parses the output of `extractInvoiceMarkup`, keeping what is readable when it is malformed. */
-export function parseMarkup(markup: string): ParsedMarkup {
-  const validation = XMLValidator.validate(markup);
-  const root = validation === true ? parseRoot(markup) : null;
+export function* parseMarkup(markup: string): Steps<ParsedMarkup> {
+  const slices = yield* sliceMarkup(markup);
+  const sourceLineNumber = yield* findSyntaxErrorLine(markup, slices);
+  const root = sourceLineNumber === null ? yield* parseRoot(slices) : null;
   if (root !== null) return { root, fault: null };
 
   const { markup: repairedMarkup, interruption } = repairMarkup(markup);
-  const repairedRoot = parseRoot(repairedMarkup);
+  const repairedRoot = yield* parseRoot(yield* sliceMarkup(repairedMarkup));
   if (repairedRoot === null) return { root: '', fault: { code: 'unreadable_xml' } };
-  if (interruption || validation === true) {
+  if (interruption || sourceLineNumber === null) {
     return { root: repairedRoot, fault: { code: interruption ?? 'unreadable_xml' } };
   }
-  const sourceLineNumber = validation.err.line;
   return { root: repairedRoot, fault: { code: 'malformed_xml', sourceLineNumber } };
 }
 
-/** Returns null when the parser refuses the markup: too deep, or with a reserved element name. */
-function parseRoot(markup: string): XmlElement | null {
-  try {
-    const document: Record<string, XmlElement | undefined> = parser.parse(markup);
-    return document.FatturaElettronica ?? document.FatturaElettronicaSemplificata ?? '';
-  } catch {
-    return null;
+function* findSyntaxErrorLine(source: string, slices: MarkupSlice[]): Steps<number | null> {
+  for (const { markup, offset } of slices) {
+    const validation = XMLValidator.validate(markup);
+    if (validation !== true) {
+      const precedingLineCount = source.slice(0, offset).split('\n').length - 1;
+      return precedingLineCount + validation.err.line;
+    }
+    yield;
   }
+  return null;
 }
 
-export function getChildElements(element: XmlElement, localName: string): XmlElement[] {
-  const children = typeof element === 'string' ? undefined : element[localName];
-  if (children === undefined) return [];
-  return Array.isArray(children) ? children : [children];
-}
-
-/** The element's own text, without that of its descendants. */
-export function getElementText(element: XmlElement): string {
-  const text = typeof element === 'string' ? element : element['#text'];
-  return typeof text === 'string' ? decodeReferences(text) : '';
-}
-
-const PREDEFINED_ENTITIES: Record<string, string> = {
-  amp: '&',
-  lt: '<',
-  gt: '>',
-  quot: '"',
-  apos: "'",
-};
-const REFERENCE_PATTERN = /&(?:(amp|lt|gt|quot|apos)|#(\d+|x[\dA-Fa-f]+));/g;
-const MAX_CODE_POINT = 0x10ffff;
-
-/** XML 1.0 §4.1 and §4.6. A reference to any other entity stays as written. */
-function decodeReferences(text: string): string {
-  if (!text.includes('&')) return text;
-  return text.replace(REFERENCE_PATTERN, (reference, name?: string, digits?: string) => {
-    if (name) return PREDEFINED_ENTITIES[name] ?? reference;
-    const codePoint = Number(`0${digits}`);
-    return codePoint <= MAX_CODE_POINT ? String.fromCodePoint(codePoint) : reference;
-  });
+/** Returns null when the parser refuses the markup: too deep, or with a reserved element name. */
+function* parseRoot(slices: MarkupSlice[]): Steps<XmlElement | null> {
+  let document: XmlElement = {};
+  for (const { markup, continuedNames } of slices) {
+    const localNames = continuedNames.map((name) => name.slice(name.indexOf(':') + 1));
+    try {
+      document = mergeElements(document, parser.parse(markup), localNames);
+    } catch {
+      return null;
+    }
+    yield;
+  }
+  return ROOT_NAMES.flatMap((name) => getChildElements(document, name))[0] ?? '';
 }

@@ -4,6 +4,7 @@ import type { Attachment, Invoice, Payment, VatSummaryEntry } from './model';
 import { listLinkedInvoices, readDocumentDetails } from './read-document-details';
 import { readLines } from './read-lines';
 import { readTotals, type TotalOperands } from './read-totals';
+import type { Steps } from './steps';
 
 const CREDIT_NOTE_TYPES = ['TD04', 'TD08'];
 const PAYMENT_DETAIL_FIELDS = [
@@ -31,10 +32,10 @@ export function isCreditNoteType(docType: string | null): boolean {
 }
 
 /** Reads one `FatturaElettronicaBody`. */
-export function readBody(
+export function* readBody(
   body: BlockReader,
   options: Pick<TotalOperands, 'isSimplified' | 'isComplete'>,
-): Omit<Invoice, 'supplier' | 'customer'> {
+): Steps<Omit<Invoice, 'supplier' | 'customer'>> {
   const document = body
     .getBlock('DatiGenerali')
     .requireSection('DatiGeneraliDocumento', 'document');
@@ -48,7 +49,7 @@ export function readBody(
     notes: document.readRepeatedField('Causale').join('\n') || null,
     details: readDocumentDetails(body.withLocation({ section: 'document' })),
   };
-  const lines = readLines(body, options.isSimplified);
+  const lines = yield* readLines(body, options.isSimplified);
   const vatSummary = options.isSimplified
     ? []
     : readVatSummary(body.withLocation({ section: 'vatSummary' }));

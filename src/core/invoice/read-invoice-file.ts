@@ -1,22 +1,32 @@
 import { BlockReader } from './block-reader';
 import { getFieldValue } from './detail-groups';
 import { extractInvoiceMarkup, type InvoiceMarkup } from './markup';
-import type { InvoiceFile } from './model';
+import type { Invoice, InvoiceFile } from './model';
 import { parseMarkup } from './parse-markup';
 import { readBody } from './read-body';
 import { readTransmissionDetails } from './read-document-details';
 import { readCustomer, readSupplier } from './read-parties';
+import { runSteps, runStepsAsync, type Steps } from './steps';
 import { FILE_LOCATION, type InvoiceWarning } from './warning';
 
 /** Returns null when `text` is not FatturaPA. A faulty invoice gives warnings and never throws. */
 export function readInvoiceFile(text: string): InvoiceFile | null {
   const source = extractInvoiceMarkup(text);
-  return source && readInvoiceMarkup(source);
+  return source && runSteps(readInvoiceMarkup(source));
 }
 
-export function readInvoiceMarkup(source: InvoiceMarkup): InvoiceFile {
+/** `readInvoiceFile` that awaits `yieldControl` between short steps. */
+export async function readInvoiceFileAsync(
+  text: string,
+  yieldControl: () => Promise<void>,
+): Promise<InvoiceFile | null> {
+  const source = extractInvoiceMarkup(text);
+  return source && runStepsAsync(readInvoiceMarkup(source), yieldControl);
+}
+
+export function* readInvoiceMarkup(source: InvoiceMarkup): Steps<InvoiceFile> {
   const { isSimplified } = source;
-  const { root, fault } = parseMarkup(source.markup);
+  const { root, fault } = yield* parseMarkup(source.markup);
   const warnings: InvoiceWarning[] = [];
   if (fault) warnings.push({ ...fault, ...FILE_LOCATION });
   if (source.hasDoctype) warnings.push({ code: 'doctype_ignored', ...FILE_LOCATION });
@@ -33,11 +43,13 @@ export function readInvoiceMarkup(source: InvoiceMarkup): InvoiceFile {
     file.withLocation({ section: 'document' }).addWarning({ code: 'missing_section' });
   }
   const isEndLost = fault !== null && fault.code !== 'malformed_xml';
-  const invoices = bodies.map((block, invoiceIndex) => {
-    const isComplete = !isEndLost || invoiceIndex < bodies.length - 1;
-    const body = readBody(block.withLocation({ invoiceIndex }), { isSimplified, isComplete });
-    return { ...body, supplier, customer, details: [...body.details, ...transmission] };
-  });
+  const invoices: Invoice[] = [];
+  for (const [invoiceIndex, block] of bodies.entries()) {
+    const options = { isSimplified, isComplete: !isEndLost || invoiceIndex < bodies.length - 1 };
+    const body = yield* readBody(block.withLocation({ invoiceIndex }), options);
+    invoices.push({ ...body, supplier, customer, details: [...body.details, ...transmission] });
+    yield;
+  }
 
   return { version, isSimplified, supplier, customer, invoices, warnings };
 }

@@ -29,3 +29,14 @@ it.each(Object.entries(samples))('agrees with the full reader on %s', (_, buildS
   const text = buildSample();
   expect(readInvoiceSummary(text)).toEqual(summarizeInvoiceFile(readInvoiceFile(text)));
 });
+
+it('counts empty invoices as the full reader does', () => {
+  const bodies = '<FatturaElettronicaBody/>'.repeat(2000);
+  const text = `<FatturaElettronica>${bodies}</FatturaElettronica>`;
+  expect(readInvoiceSummary(text)).toEqual(summarizeInvoiceFile(readInvoiceFile(text)));
+});
+
+it('counts as the full reader does when an invoice has a stray start tag', () => {
+  const text = samples.buildInvoiceBatch().replace('<Numero>143', '$&<FatturaElettronicaBody>');
+  expect(readInvoiceSummary(text)).toEqual(summarizeInvoiceFile(readInvoiceFile(text)));
+});

@@ -2,6 +2,7 @@ import { findLineTotalMismatch } from './arithmetic';
 import type { BlockReader } from './block-reader';
 import { createGroup, readGroups } from './detail-groups';
 import type { InvoiceLine, PriceAdjustment } from './model';
+import { mapInSteps, type Steps } from './steps';
 
 const LINE_DETAIL_FIELDS = [
   'TipoCessionePrestazione',
@@ -17,12 +18,13 @@ const MANAGEMENT_FIELDS = [
   'RiferimentoData',
 ] as const;
 
-export function readLines(body: BlockReader, isSimplified: boolean): InvoiceLine[] {
+export function* readLines(body: BlockReader, isSimplified: boolean): Steps<InvoiceLine[]> {
   const section = body.withLocation({ section: 'lines' });
   const goodsBlocks = section.getBlocks('DatiBeniServizi');
-  const lines = isSimplified
-    ? goodsBlocks.map(readSimplifiedLine)
-    : goodsBlocks.flatMap((goods) => goods.getBlocks('DettaglioLinee')).map(readOrdinaryLine);
+  const lineBlocks = isSimplified
+    ? goodsBlocks
+    : goodsBlocks.flatMap((goods) => goods.getBlocks('DettaglioLinee'));
+  const lines = yield* mapInSteps(lineBlocks, isSimplified ? readSimplifiedLine : readOrdinaryLine);
   if (lines.length === 0) section.addWarning({ code: 'missing_section' });
   return lines;
 }

@@ -1,9 +1,9 @@
 import type { InvoiceFile } from '@/core/invoice/model';
-import { readInvoiceFile } from '@/core/invoice/read-invoice-file';
+import { readInvoiceFileAsync } from '@/core/invoice/read-invoice-file';
 import { decodeXml } from '@/core/xml/decode-xml';
 import type { FileStore } from '@/services/file-store';
 
-import { yieldToEventLoop } from '../task-queue';
+import { createYieldControl } from '../task-queue';
 import { getContentPath } from './paths';
 import type { StoredDocument } from './schema';
 
@@ -18,8 +18,7 @@ export async function loadInvoiceFile(
   if (cachedFile) return cachedFile;
 
   const bytes = await files.readBytes(getContentPath(document));
-  await yieldToEventLoop();
-  const file = readInvoiceFile(decodeXml(bytes));
+  const file = await readInvoiceFileAsync(decodeXml(bytes), createYieldControl());
   if (!file) throw new Error(`The content of document ${document.source.id} is not FatturaPA`);
   filesByDocument.set(document, file);
   return file;

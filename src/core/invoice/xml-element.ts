@@ -1,0 +1,67 @@
+/** Children by local name, with the element's own text under `#text`. */
+export type XmlParent = { [localName: string]: XmlElement | XmlElement[] };
+/** A leaf is its text. */
+export type XmlElement = string | XmlParent;
+
+export function getChildElements(element: XmlElement, localName: string): XmlElement[] {
+  const children = typeof element === 'string' ? undefined : element[localName];
+  if (children === undefined) return [];
+  return Array.isArray(children) ? children : [children];
+}
+
+/** The element's own text, without that of its descendants. */
+export function getElementText(element: XmlElement): string {
+  const text = typeof element === 'string' ? element : element['#text'];
+  return typeof text === 'string' ? decodeReferences(text) : '';
+}
+
+/**
+ * Moves the content of `continuation` to the end of `element`. `continuedNames` is the path of
+ * local names along which its first descendants continue the last ones of `element`.
+ */
+export function mergeElements(
+  element: XmlElement,
+  continuation: XmlElement,
+  continuedNames: readonly string[],
+): XmlParent {
+  const merged = convertToParent(element);
+  for (const [name, value] of Object.entries(convertToParent(continuation))) {
+    if (name === '#text') {
+      merged[name] = `${merged[name] ?? ''}${value}`;
+      continue;
+    }
+    const children = getChildElements(merged, name);
+    const laterChildren = getChildElements(continuation, name);
+    if (name === continuedNames[0]) {
+      const lastChild = children.pop() ?? '';
+      children.push(mergeElements(lastChild, laterChildren.shift() ?? '', continuedNames.slice(1)));
+    }
+    for (const child of laterChildren) children.push(child);
+    merged[name] = children;
+  }
+  return merged;
+}
+
+function convertToParent(element: XmlElement): XmlParent {
+  return typeof element === 'string' ? { '#text': element } : element;
+}
+
+const PREDEFINED_ENTITIES: Record<string, string> = {
+  amp: '&',
+  lt: '<',
+  gt: '>',
+  quot: '"',
+  apos: "'",
+};
+const REFERENCE_PATTERN = /&(?:(amp|lt|gt|quot|apos)|#(\d+|x[\dA-Fa-f]+));/g;
+const MAX_CODE_POINT = 0x10ffff;
+
+/** XML 1.0 §4.1 and §4.6. A reference to any other entity stays as written. */
+function decodeReferences(text: string): string {
+  if (!text.includes('&')) return text;
+  return text.replace(REFERENCE_PATTERN, (reference, name?: string, digits?: string) => {
+    if (name) return PREDEFINED_ENTITIES[name] ?? reference;
+    const codePoint = Number(`0${digits}`);
+    return codePoint <= MAX_CODE_POINT ? String.fromCodePoint(codePoint) : reference;
+  });
+}
