@@ -8,6 +8,42 @@ test.each([
   expect(createFormatters(language).formatAmount('14392.5', 'EUR')).toBe(expected);
 });
 
+test.each([
+  ['en', '€4,392.00'],
+  ['it', '4.392,00\u00A0€'],
+  ['ro', '4.392,00\u00A0EUR'],
+])('groups an amount of four digits in %s', (language, expected) => {
+  expect(createFormatters(language).formatAmount('4392.00', 'EUR')).toBe(expected);
+});
+
+test('keeps every digit of an amount that a double cannot hold', () => {
+  expect(createFormatters('en').formatAmount('12345678901234567890.12345678', 'EUR')).toBe(
+    '€12,345,678,901,234,567,890.12345678',
+  );
+});
+
+test.each([
+  ['en', '−€460.00'],
+  ['it', '−460,00\u00A0€'],
+])('starts a negative amount with a minus sign in %s', (language, expected) => {
+  expect(createFormatters(language).formatAmount('-460', 'EUR')).toBe(expected);
+});
+
+test('formats negative zero without a sign', () => {
+  expect(createFormatters('en').formatAmount('-0.00', 'EUR')).toBe('€0.00');
+});
+
+test('formats a store price without its binary rounding error', () => {
+  expect(createFormatters('en').formatAmount(0.1 + 0.2, 'EUR')).toBe('€0.30');
+});
+
+test.each([
+  ['22.00', '22'],
+  ['-1500.250', '−1.500,25'],
+])('formats the number %s as %s', (value, expected) => {
+  expect(createFormatters('it').formatNumber(value)).toBe(expected);
+});
+
 test('keeps the eight decimals of a unit price', () => {
   expect(createFormatters('en').formatAmount('0.12345678', 'EUR')).toBe('€0.12345678');
 });

@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-const MAX_FRACTION_DIGITS = 8;
-const KIBIBYTE = 1024;
+import { createNumberFormatters, type NumberFormatters } from './number-formatters';
 
 /** Each `time` is an ISO 8601 instant, shown in the phone's time zone. */
-export interface Formatters {
+export interface Formatters extends NumberFormatters {
   locale: string;
   /** 8 Jan 2027 */
   formatDate(time: string): string;
@@ -16,11 +15,6 @@ export interface Formatters {
   formatDateTime(time: string): string;
   /** A `YYYY-MM-DD` date, which is the same day in every time zone. */
   formatCalendarDate(date: string): string;
-  /** Keeps up to 8 decimals. */
-  formatNumber(value: number | string): string;
-  /** Keeps 2 to 8 decimals. A null or malformed `currency` gives the bare number. */
-  formatAmount(amount: number | string, currency: string | null): string;
-  formatFileSize(byteCount: number): string;
 }
 
 const localesByLanguage: Record<string, string> = { it: 'it-IT', ro: 'ro-RO' };
@@ -33,24 +27,6 @@ export function createFormatters(language: string): Formatters {
     return (time) => format.format(new Date(time));
   }
 
-  // Constructing an Intl format is slow on Hermes, and a long invoice formats many amounts.
-  const amountFormats = new Map<string | null, Intl.NumberFormat>();
-  function getAmountFormat(currency: string | null): Intl.NumberFormat {
-    let format = amountFormats.get(currency);
-    if (!format) {
-      format = new Intl.NumberFormat(locale, {
-        ...(currency && /^[A-Z]{3}$/.test(currency) && { style: 'currency', currency }),
-        minimumFractionDigits: 2,
-        maximumFractionDigits: MAX_FRACTION_DIGITS,
-      });
-      amountFormats.set(currency, format);
-    }
-    return format;
-  }
-
-  const numberFormat = new Intl.NumberFormat(locale, {
-    maximumFractionDigits: MAX_FRACTION_DIGITS,
-  });
   const dateOptions = { day: 'numeric', month: 'short', year: 'numeric' } as const;
   const timeOptions = { hour: '2-digit', minute: '2-digit' } as const;
 
@@ -61,13 +37,7 @@ export function createFormatters(language: string): Formatters {
     formatTime: createDateFormatter(timeOptions),
     formatDateTime: createDateFormatter({ ...dateOptions, ...timeOptions, timeZoneName: 'short' }),
     formatCalendarDate: createDateFormatter({ ...dateOptions, timeZone: 'UTC' }),
-    formatNumber: (value) => numberFormat.format(Number(value)),
-    formatAmount: (amount, currency) => getAmountFormat(currency).format(Number(amount)),
-    formatFileSize(byteCount) {
-      const kibibyteCount = Math.ceil(byteCount / KIBIBYTE);
-      if (kibibyteCount < KIBIBYTE) return `${numberFormat.format(kibibyteCount)}\u00A0KB`;
-      return `${numberFormat.format(Number((kibibyteCount / KIBIBYTE).toFixed(1)))}\u00A0MB`;
-    },
+    ...createNumberFormatters(locale),
   };
 }
 

@@ -6,8 +6,6 @@ import { FIELD_TYPES, type FieldName } from '@/core/invoice/fields';
 import type { Decimal, DetailField } from '@/core/invoice/model';
 import { useFormatters } from '@/i18n/formatters';
 
-const MAX_EXACT_DIGIT_COUNT = 15;
-
 /** The currency of the invoice on screen. */
 export const CurrencyContext = createContext<string | null>(null);
 
@@ -33,10 +31,8 @@ export function useInvoiceFormat(): InvoiceFormat {
   const handleMissing = (format: (value: string) => string) => (value: string | null) =>
     value === null ? t('missing') : format(value);
 
-  const formatAmount = handleMissing((amount) =>
-    formatDecimal(amount, (value) => formatters.formatAmount(value, currency)),
-  );
-  const formatNumber = handleMissing((value) => formatDecimal(value, formatters.formatNumber));
+  const formatAmount = handleMissing((amount) => formatters.formatAmount(amount, currency));
+  const formatNumber = handleMissing(formatters.formatNumber);
   const formatRate = handleMissing((rate) => `${formatNumber(rate)}%`);
   const formatDate = handleMissing(formatters.formatCalendarDate);
 
@@ -84,18 +80,6 @@ export function useInvoiceFormat(): InvoiceFormat {
     describeCode,
     formatField,
   };
-}
-
-/** Intl on Hermes takes a double, so a longer decimal gets its fraction digits put in afterwards. */
-function formatDecimal(value: Decimal, format: (value: string) => string): string {
-  const [integerDigits = '', paddedFraction = ''] = value.split('.');
-  const fractionDigits = paddedFraction.replace(/0+$/, '');
-  const isExact = integerDigits.length + fractionDigits.length <= MAX_EXACT_DIGIT_COUNT;
-  const text =
-    isExact || fractionDigits.length <= 2
-      ? format(value)
-      : format(`${integerDigits}.11`).replace(/11(?=\D*$)/, fractionDigits);
-  return text.replace('-', '−');
 }
 
 export function joinParts(parts: (string | null | false | undefined)[]): string {
