@@ -1,10 +1,8 @@
-import { toHex } from '@exodus/bytes/hex.js';
-
 import { detectContentType, detectMagicType } from './container/content-type';
 import { PDF_MIME, XML_MIME } from './container/file-types';
 import { openEnvelopes } from './container/open-envelopes';
 import type { VerificationContext } from './context';
-import { computeDigest } from './crypto/compute-digest';
+import { computeSha256Hex } from './crypto/compute-digest';
 import { InspectionError } from './errors';
 import type { EnvelopeType, Inspection } from './inspection-schema';
 import { readInvoiceSummary } from './invoice/read-invoice-summary';
@@ -94,7 +92,7 @@ export async function inspectDocument(
     nestingDepth: envelopeCount,
     innerMime,
     innerSize: content.length,
-    innerSha256: toHex(await computeDigest('sha256', [content], contentContext)),
+    innerSha256: await computeSha256Hex(content, contentContext),
     ...(await evaluateSignatures(signatures, context)),
     documentTimestamps: findings.documentTimestamps,
     invoice: findings.invoice,

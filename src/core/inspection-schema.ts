@@ -6,7 +6,7 @@ import { signerSchema, timestampSchema, verdictSchema } from './verdict/schema';
 /** Increase this with every change that can alter a result: stored documents are then verified again. */
 export const VERIFIER_VERSION = 1;
 
-export const envelopeTypeSchema = z.enum(['cades', 'pades', 'xml_plain']);
+const envelopeTypeSchema = z.enum(['cades', 'pades', 'xml_plain']);
 export type EnvelopeType = z.infer<typeof envelopeTypeSchema>;
 
 /** The result of `inspectDocument`, without the content. It holds codes and values, no display text. */

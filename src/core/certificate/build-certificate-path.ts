@@ -34,7 +34,7 @@ export interface PathSearchResult {
   path: CertificatePath;
   isLimitExceeded: boolean;
   /** Whether issuer names alone lead to a listed authority. */
-  namesListedIssuer: boolean;
+  isListedIssuerNamed: boolean;
 }
 
 const PathRank = {
@@ -102,7 +102,7 @@ class PathSearch {
     return {
       path: this.bestPath,
       isLimitExceeded: this.linkVerifier.isLimitExceeded,
-      namesListedIssuer: this.namesListedIssuer(),
+      isListedIssuerNamed: this.isListedIssuerNamed(),
     };
   }
 
@@ -114,7 +114,7 @@ class PathSearch {
     return findListedCertificates(subjectKey, this.request.serviceTypes, this.context.trustLists);
   }
 
-  private namesListedIssuer(): boolean {
+  private isListedIssuerNamed(): boolean {
     // A Set iterates over the entries that are added meanwhile, and each name is added once.
     const issuerKeys = new Set([this.request.certificate.issuerKey]);
     for (const issuerKey of issuerKeys) {

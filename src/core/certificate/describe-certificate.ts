@@ -1,6 +1,7 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
 import { toHex } from '@exodus/bytes/hex.js';
 
+import { hashParts } from '../crypto/compute-digest';
 import type { CryptoProvider, HashAlgorithm } from '../crypto/provider';
 import { readBasicConstraints, readExtendedKeyUsages, readKeyUsages } from './constraints';
 import { describeName } from './describe-name';
@@ -41,7 +42,5 @@ function computeFingerprint(
   algorithm: HashAlgorithm,
   crypto: CryptoProvider,
 ): string {
-  const hash = crypto.createHash(algorithm);
-  hash.update(der);
-  return toHex(hash.digest()).toUpperCase();
+  return toHex(hashParts(algorithm, [der], crypto)).toUpperCase();
 }

@@ -27,7 +27,7 @@ export const PERSONAL_FISCAL_CODE = /^[A-Z]{6}[\dL-V]{2}[A-Z][\dL-V]{2}[A-Z][\dL
 const ORGANIZATION_WITH_VAT_NUMBER = /^(.*?) ?[/:] ?(\d{11})$/;
 
 /** Returns the values that are present, cut to a length that a screen can show. */
-export function getAttributeValues({ attributes }: DistinguishedName, oid: string): string[] {
+export function getNameValues({ attributes }: DistinguishedName, oid: string): string[] {
   return attributes
     .filter((attribute) => attribute.oid === oid && !ABSENT_VALUE.test(attribute.value))
     .map(({ value }) => truncateValue(value));
@@ -38,16 +38,12 @@ function truncateValue(value: string): string {
   return `${value.slice(0, MAX_VALUE_LENGTH).replace(/[\ud800-\udbff]$/, '')}…`;
 }
 
-export function getAttributeValue(name: DistinguishedName, oid: string): string | null {
-  return getAttributeValues(name, oid)[0] ?? null;
+export function getNameValue(name: DistinguishedName, oid: string): string | null {
+  return getNameValues(name, oid)[0] ?? null;
 }
 
-function joinAttributeValues(
-  name: DistinguishedName,
-  oid: string,
-  separator: string,
-): string | null {
-  return truncateValue(getAttributeValues(name, oid).join(separator)) || null;
+function joinNameValues(name: DistinguishedName, oid: string, separator: string): string | null {
+  return truncateValue(getNameValues(name, oid).join(separator)) || null;
 }
 
 /** Older Italian certificates write the organization as `NAME/<VAT number>`. */
@@ -55,7 +51,7 @@ export function splitOrganization(name: DistinguishedName): {
   organization: string | null;
   vatNumber: string | null;
 } {
-  const value = getAttributeValue(name, AttributeId.Organization) ?? '';
+  const value = getNameValue(name, AttributeId.Organization) ?? '';
   const [, organization = value, vatNumber = null] = ORGANIZATION_WITH_VAT_NUMBER.exec(value) ?? [];
   return { organization: ABSENT_VALUE.test(organization) ? null : organization, vatNumber };
 }
@@ -78,17 +74,17 @@ export function splitCommonName(commonName: string | null): {
 }
 
 export function describeName(name: DistinguishedName): PartyName {
-  const commonName = getAttributeValue(name, AttributeId.CommonName);
-  const givenName = joinAttributeValues(name, AttributeId.GivenName, ' ');
-  const surname = joinAttributeValues(name, AttributeId.Surname, ' ');
+  const commonName = getNameValue(name, AttributeId.CommonName);
+  const givenName = joinNameValues(name, AttributeId.GivenName, ' ');
+  const surname = joinNameValues(name, AttributeId.Surname, ' ');
   const { organization } = splitOrganization(name);
-  const organizationalUnit = joinAttributeValues(name, AttributeId.OrganizationalUnit, ', ');
-  const country = getAttributeValue(name, AttributeId.Country) ?? '';
+  const organizationalUnit = joinNameValues(name, AttributeId.OrganizationalUnit, ', ');
+  const country = getNameValue(name, AttributeId.Country) ?? '';
   const personName = [givenName, surname].filter(Boolean).join(' ') || null;
   const displayName =
     splitCommonName(commonName).holderName ??
     personName ??
-    getAttributeValue(name, AttributeId.Pseudonym) ??
+    getNameValue(name, AttributeId.Pseudonym) ??
     chooseOrganizationName(organization, organizationalUnit) ??
     commonName ??
     truncateValue(name.attributes.map(({ value }) => value).join(', '));
@@ -97,12 +93,12 @@ export function describeName(name: DistinguishedName): PartyName {
     commonName,
     givenName,
     surname,
-    title: joinAttributeValues(name, AttributeId.Title, ', '),
+    title: joinNameValues(name, AttributeId.Title, ', '),
     organization,
     organizationalUnit,
-    locality: getAttributeValue(name, AttributeId.Locality),
+    locality: getNameValue(name, AttributeId.Locality),
     country: /^[A-Z]{2}$/i.test(country) ? country.toUpperCase() : null,
-    email: getAttributeValue(name, AttributeId.Email),
+    email: getNameValue(name, AttributeId.Email),
   };
 }
 

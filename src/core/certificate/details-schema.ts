@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 const optionalText = z.string().nullable();
 
-export const partyNameSchema = z.object({
+const partyNameSchema = z.object({
   /** The best name to show: the common name without codes, else the person, else the organization. */
   displayName: z.string(),
   commonName: optionalText,

@@ -1,7 +1,7 @@
 import {
   AttributeId,
-  getAttributeValue,
-  getAttributeValues,
+  getNameValue,
+  getNameValues,
   PERSONAL_FISCAL_CODE,
   splitCommonName,
   splitOrganization,
@@ -32,14 +32,14 @@ function classifyIdentifier(value: string): HolderIdentifier {
 }
 
 function readOwnIdentifiers(subject: DistinguishedName): HolderIdentifier[] {
-  const { fiscalCode } = splitCommonName(getAttributeValue(subject, AttributeId.CommonName));
-  const values = getAttributeValues(subject, AttributeId.SerialNumber);
+  const { fiscalCode } = splitCommonName(getNameValue(subject, AttributeId.CommonName));
+  const values = getNameValues(subject, AttributeId.SerialNumber);
   return [...values, ...(fiscalCode ? [fiscalCode] : [])].map(classifyIdentifier);
 }
 
 function readOrganizationIdentifiers(subject: DistinguishedName): HolderIdentifier[] {
-  const isPerson = getAttributeValue(subject, AttributeId.Surname) !== null;
-  const identifiers = getAttributeValues(subject, AttributeId.OrganizationIdentifier)
+  const isPerson = getNameValue(subject, AttributeId.Surname) !== null;
+  const identifiers = getNameValues(subject, AttributeId.OrganizationIdentifier)
     .map(classifyIdentifier)
     // An employer's fiscal code, which is also its register number, must not pass for the person's.
     .map(({ type, value }): HolderIdentifier => ({

@@ -1,7 +1,7 @@
 import type { CryptoProvider } from '../crypto/provider';
 import { MAX_PATH_SIGNATURE_CHECK_COUNT } from '../limits';
 import type { Certificate } from './parse-certificate';
-import { type SignedObject, verifySignedObject } from './signed-object';
+import type { SignedObject } from './signed-object';
 
 /** Verifies signatures up to a limit, so that a file full of candidates cannot prolong a search. */
 export class LinkVerifier {
@@ -14,9 +14,11 @@ export class LinkVerifier {
     return this.checkCount > MAX_PATH_SIGNATURE_CHECK_COUNT;
   }
 
-  isSignedBy(object: SignedObject, signer: Certificate): boolean {
+  isSignedBy(object: SignedObject, { publicKey }: Certificate): boolean {
+    const { tbs, signatureAlgorithm: algorithm, signature } = object;
     this.checkCount++;
-    if (this.isLimitExceeded) return false;
-    return verifySignedObject(object, signer.publicKey, this.crypto) === 'verified';
+    if (this.isLimitExceeded || !algorithm) return false;
+    const check = { algorithm, publicKey, messageParts: [tbs], signature };
+    return this.crypto.verifySignature(check) === 'verified';
   }
 }

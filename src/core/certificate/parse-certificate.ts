@@ -10,6 +10,7 @@ import {
   requireTag,
   Tag,
 } from '../asn1/ber';
+import { readOrNull } from '../asn1/read-or-null';
 import { readOctetString, readSerialNumber, readTime } from '../asn1/values';
 import { type DistinguishedName, getNameKey, readName, readNameKey } from './distinguished-name';
 import { decodeExtension, type Extension, ExtensionId, readTaggedExtensions } from './extensions';
@@ -68,6 +69,11 @@ export function parseCertificate(der: Uint8Array): Certificate {
     ),
     extensions,
   };
+}
+
+/** Skips unreadable entries: anyone can add one to the certificates that a file carries. */
+export function parseReadableCertificates(encodings: readonly Uint8Array[]): Certificate[] {
+  return encodings.flatMap((der) => readOrNull(() => parseCertificate(der)) ?? []);
 }
 
 /** Returns `parseCertificate(der).subjectKey` without decoding the other fields. */

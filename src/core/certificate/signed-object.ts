@@ -1,6 +1,6 @@
 import { type BerElement, getEncoding, readChildren, requireTag, Tag } from '../asn1/ber';
 import { readBitString } from '../asn1/values';
-import type { CryptoProvider, SignatureAlgorithm, SignatureOutcome } from '../crypto/provider';
+import type { SignatureAlgorithm } from '../crypto/provider';
 import { readSignatureAlgorithm } from './algorithms';
 
 /** What certificates, CRLs and OCSP responses share: signed data, an algorithm and a signature. */
@@ -28,18 +28,4 @@ export function readSignedObject(element: BerElement | undefined): {
     signature: readBitString(signature),
   };
   return { signedObject, tbsFields: readChildren(tbs), trailingField };
-}
-
-export function verifySignedObject(
-  { tbs, signatureAlgorithm, signature }: SignedObject,
-  publicKey: Uint8Array,
-  crypto: CryptoProvider,
-): SignatureOutcome {
-  if (!signatureAlgorithm) return 'unsupported';
-  return crypto.verifySignature({
-    algorithm: signatureAlgorithm,
-    publicKey,
-    messageParts: [tbs],
-    signature,
-  });
 }

@@ -7,9 +7,8 @@ import {
   Tag,
 } from '../asn1/ber';
 import { BerCursor, type ChunkRanges } from '../asn1/ber-cursor';
-import { readOrNull } from '../asn1/read-or-null';
 import { readObjectIdentifier } from '../asn1/values';
-import { type Certificate, parseCertificate } from '../certificate/parse-certificate';
+import { type Certificate, parseReadableCertificates } from '../certificate/parse-certificate';
 import type { RevocationData } from '../verdict/evidence';
 import { readList } from './attributes';
 import { ContentType } from './identifiers';
@@ -26,11 +25,10 @@ export interface SignedData {
   signers: SignerInfo[];
 }
 
-/** Skips attribute certificates and unreadable entries: no signature covers this list. */
+/** Skips attribute certificates, whose tags differ (RFC 5652 §10.2.2). */
 export function readCertificates(list: BerElement | undefined): Certificate[] {
-  return readList(list)
-    .filter(({ tag }) => tag === Tag.Sequence)
-    .flatMap((element) => readOrNull(() => parseCertificate(getEncoding(element))) ?? []);
+  const elements = readList(list).filter(({ tag }) => tag === Tag.Sequence);
+  return parseReadableCertificates(elements.map(getEncoding));
 }
 
 function readContentChunks(cursor: BerCursor): ChunkRanges | null {

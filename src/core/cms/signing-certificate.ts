@@ -4,6 +4,7 @@ import { readOctetString } from '../asn1/values';
 import { areBytesEqual } from '../bytes';
 import { readHashAlgorithm } from '../certificate/algorithms';
 import type { Certificate } from '../certificate/parse-certificate';
+import { hashParts } from '../crypto/compute-digest';
 import type { CryptoProvider, HashAlgorithm } from '../crypto/provider';
 import type { IntegrityStatus } from '../verdict/schema';
 import { getAttributeValues, readList } from './attributes';
@@ -41,9 +42,8 @@ export function checkSigningCertificate(
       const reference = readOrNull(() => readReference(value, defaultAlgorithm));
       if (!reference) return 'signing_certificate_mismatch';
       if (!reference.algorithm) return 'unsupported_algorithm';
-      const hash = crypto.createHash(reference.algorithm);
-      hash.update(certificate.der);
-      if (!areBytesEqual(hash.digest(), reference.digest)) return 'signing_certificate_mismatch';
+      const digest = hashParts(reference.algorithm, [certificate.der], crypto);
+      if (!areBytesEqual(digest, reference.digest)) return 'signing_certificate_mismatch';
     }
   }
   return 'intact';

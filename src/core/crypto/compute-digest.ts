@@ -1,3 +1,5 @@
+import { toHex } from '@exodus/bytes/hex.js';
+
 import type { TaskContext } from '../context';
 import { findLastCheckpoint, getCheckpoints } from './hash-cache';
 import type { CryptoProvider, HashAlgorithm } from './provider';
@@ -36,4 +38,9 @@ export async function computeDigest(
     }
   }
   return hash.digest();
+}
+
+/** In lower-case hexadecimal. */
+export async function computeSha256Hex(bytes: Uint8Array, context: TaskContext): Promise<string> {
+  return toHex(await computeDigest('sha256', [bytes], context));
 }

@@ -32,7 +32,7 @@ export async function checkRevocation(
 
   for (const [chainIndex, certificate] of chain.entries()) {
     const issuer = chain[chainIndex + 1];
-    const relevantSources = sources.filter((source) => source.concerns(certificate));
+    const relevantSources = sources.filter((source) => source.matchesCertificate(certificate));
     if (relevantSources.length === 0) continue;
     const query = issuer && { certificate, issuer, embeddedCertificates, linkVerifier };
     const statements = query ? await collectStatements(relevantSources, query, context) : [];

@@ -40,7 +40,7 @@ export class Crl implements RevocationSource {
     );
   }
 
-  concerns(certificate: Certificate): boolean {
+  matchesCertificate(certificate: Certificate): boolean {
     return certificate.issuerKey === this.issuerKey;
   }
 

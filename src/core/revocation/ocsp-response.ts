@@ -1,4 +1,3 @@
-import { readOrNull } from '../asn1/read-or-null';
 import { areBytesEqual } from '../bytes';
 import {
   ExtendedKeyUsage,
@@ -6,7 +5,7 @@ import {
   isValidAt,
   readExtendedKeyUsages,
 } from '../certificate/constraints';
-import { type Certificate, parseCertificate } from '../certificate/parse-certificate';
+import { type Certificate, parseReadableCertificates } from '../certificate/parse-certificate';
 import { readPublicKeyBits } from '../certificate/public-key';
 import type { TaskContext } from '../context';
 import { computeDigest } from '../crypto/compute-digest';
@@ -21,7 +20,7 @@ export class OcspResponse implements RevocationSource {
     this.response = parseOcspResponse(encoding);
   }
 
-  concerns({ serialNumber }: Certificate): boolean {
+  matchesCertificate({ serialNumber }: Certificate): boolean {
     return this.response.responses.some((single) => single.serialNumber === serialNumber);
   }
 
@@ -37,9 +36,7 @@ export class OcspResponse implements RevocationSource {
   private isAuthentic({ issuer, embeddedCertificates, linkVerifier }: StatusQuery): boolean {
     const { response } = this;
     if (linkVerifier.isSignedBy(response, issuer)) return true;
-    const ownCertificates = response.certificates.flatMap(
-      (der) => readOrNull(() => parseCertificate(der)) ?? [],
-    );
+    const ownCertificates = parseReadableCertificates(response.certificates);
     return [...ownCertificates, ...embeddedCertificates].some(
       (responder) =>
         responder.issuerKey === issuer.subjectKey &&

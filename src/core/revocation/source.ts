@@ -32,7 +32,7 @@ export interface StatusQuery {
 /** One CRL or OCSP response. */
 export interface RevocationSource {
   /** Whether it claims to be about `certificate`. Nothing is verified. */
-  concerns(certificate: Certificate): boolean;
+  matchesCertificate(certificate: Certificate): boolean;
   /** Returns null when it is not authentic or establishes nothing. */
   queryStatus(query: StatusQuery, context: TaskContext): Promise<StatusStatement | null>;
 }

@@ -1,7 +1,5 @@
-import { toHex } from '@exodus/bytes/hex.js';
-
 import type { TaskContext } from '../context';
-import { computeDigest } from '../crypto/compute-digest';
+import { computeSha256Hex } from '../crypto/compute-digest';
 import { InspectionError } from '../errors';
 import { MAX_TRUST_LIST_SIZE } from '../limits';
 import { decodeXml } from '../xml/decode-xml';
@@ -27,7 +25,7 @@ export async function acceptTrustList(
     const message = `List size ${bytes.length} exceeds ${MAX_TRUST_LIST_SIZE} bytes`;
     throw new TrustListError('too_large', message);
   }
-  const sourceSha256 = await computeSha256(bytes, context);
+  const sourceSha256 = await computeSha256Hex(bytes, context);
   if (currentList?.sourceSha256 === sourceSha256) return currentList;
 
   try {
@@ -68,13 +66,9 @@ async function verifyListSignature(
     throw new TrustListError('signature_invalid', `List signature failed with ${integrity}`);
   }
 
-  const fingerprint = await computeSha256(signerCertificate.der, context);
+  const fingerprint = await computeSha256Hex(signerCertificate.der, context);
   if (!signerFingerprints.includes(fingerprint)) {
     const message = `Signer ${fingerprint} is not pinned for source ${id}`;
     throw new TrustListError('signer_not_pinned', message);
   }
-}
-
-async function computeSha256(bytes: Uint8Array, context: TaskContext): Promise<string> {
-  return toHex(await computeDigest('sha256', [bytes], context));
 }

@@ -11,7 +11,7 @@ export const serviceStatusSchema = z.object({
 export type ServiceStatus = z.infer<typeof serviceStatusSchema>;
 
 /** One certificate of one service. A certificate can appear under several services. */
-export const trustAnchorSchema = z.object({
+const trustAnchorSchema = z.object({
   /** Only `qualified_ca` anchors a signer. `identity_card` (CIE, CNS) explains a refusal. */
   serviceType: z.enum(['qualified_ca', 'timestamp', 'identity_card']),
   providerName: z.string(),

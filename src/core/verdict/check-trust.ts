@@ -28,7 +28,7 @@ function findUnlistedCause(search: PathSearchResult): UnlistedCause {
   const { certificates, service } = search.path;
   if (service) return 'identity_card';
   if (search.isLimitExceeded) return 'search_limit';
-  if (search.namesListedIssuer) return 'unverified_link';
+  if (search.isListedIssuerNamed) return 'unverified_link';
 
   const issuer = certificates[0] && describeName(certificates[0].issuer);
   if (TAX_AGENCY_NAME.test(`${issuer?.organization} ${issuer?.commonName}`)) return 'tax_agency';

@@ -24,3 +24,19 @@ export interface SignatureEvidence {
   revocationData: RevocationData;
   countersignatures: SignatureEvidence[];
 }
+
+/** The evidence of a signature that is present, but from which nothing can be read. */
+export function createUnreadableEvidence(location: SignatureLocation): SignatureEvidence {
+  return {
+    location,
+    integrity: 'signature_unreadable',
+    signerCertificate: null,
+    embeddedCertificates: [],
+    signatureAlgorithm: null,
+    digestAlgorithm: null,
+    declaredTime: null,
+    timestamps: [],
+    revocationData: { crls: [], ocspResponses: [] },
+    countersignatures: [],
+  };
+}

@@ -5,13 +5,13 @@ import { countrySchema, serviceStatusSchema } from '../trust-list/schema';
 
 const time = z.iso.datetime();
 
-export const signerVerdictSchema = z.enum(['valid', 'expired', 'untrusted', 'invalid']);
+const signerVerdictSchema = z.enum(['valid', 'expired', 'untrusted', 'invalid']);
 export type SignerVerdict = z.infer<typeof signerVerdictSchema>;
 
 export const verdictSchema = z.enum([...signerVerdictSchema.options, 'unsigned']);
 export type Verdict = z.infer<typeof verdictSchema>;
 
-export const integrityStatusSchema = z.enum([
+const integrityStatusSchema = z.enum([
   'intact',
   'digest_mismatch',
   'signature_mismatch',
@@ -39,7 +39,7 @@ export const reasonSchema = z.enum([
 export type Reason = z.infer<typeof reasonSchema>;
 
 /** The listed service at which a certificate path ends. */
-export const listedServiceSchema = z.object({
+const listedServiceSchema = z.object({
   country: countrySchema,
   listSequenceNumber: z.int(),
   listIssueDate: time,
@@ -50,7 +50,7 @@ export const listedServiceSchema = z.object({
 });
 export type ListedService = z.infer<typeof listedServiceSchema>;
 
-export const trustCheckSchema = z.discriminatedUnion('status', [
+const trustCheckSchema = z.discriminatedUnion('status', [
   z.object({ status: z.literal('granted'), service: listedServiceSchema }),
   z.object({
     status: z.literal('service_not_granted'),
@@ -75,7 +75,7 @@ export type TrustCheck = z.infer<typeof trustCheckSchema>;
 
 const revocationSourceSchema = z.enum(['crl', 'ocsp']);
 
-export const revocationCheckSchema = z.discriminatedUnion('status', [
+const revocationCheckSchema = z.discriminatedUnion('status', [
   /** `unusable_data`: data about this certificate is present, but is not authentic or not usable. */
   z.object({ status: z.literal('not_checked'), cause: z.enum(['no_data', 'unusable_data']) }),
   z.object({ status: z.literal('good'), source: revocationSourceSchema, asOf: time }),
@@ -101,7 +101,7 @@ export const timestampSchema = z.object({
 });
 export type Timestamp = z.infer<typeof timestampSchema>;
 
-export const signatureLocationSchema = z.discriminatedUnion('type', [
+const signatureLocationSchema = z.discriminatedUnion('type', [
   /** Level 1 is the outermost envelope. */
   z.object({ type: z.literal('envelope'), level: z.int() }),
   z.object({

@@ -41,7 +41,7 @@ export function createCanonicalizationBudget(document: XmlDocument): Canonicaliz
   return { remainingLength: 2 ** 25 + 8 * document.sourceLength };
 }
 
-export function spendBudget(budget: CanonicalizationBudget, length: number): void {
+export function consumeBudget(budget: CanonicalizationBudget, length: number): void {
   budget.remainingLength -= length;
   if (budget.remainingLength < 0) throw new XmlError('Referenced content exceeds its size limit');
 }
@@ -53,13 +53,13 @@ export async function canonicalize(
   budget: CanonicalizationBudget,
   { yieldControl }: Pick<TaskContext, 'yieldControl'>,
 ): Promise<Uint8Array[]> {
-  spendBudget(budget, subset.apex.children.length);
+  consumeBudget(budget, subset.apex.children.length);
   const nodes = 'root' in subset.apex ? listTopLevelNodes(subset.apex, method) : [subset.apex];
   const stack: Frame[] = [{ nodes, index: 0, endTag: '', renderedScope: INITIAL_SCOPE }];
   const parts: Uint8Array[] = [];
   for (;;) {
     const { text, cost } = renderSlice(stack, subset, method);
-    spendBudget(budget, cost);
+    consumeBudget(budget, cost);
     parts.push(utf8fromStringLoose(text));
     if (stack.length === 0) return parts;
     await yieldControl?.();
@@ -78,26 +78,26 @@ function renderSlice(
   { isExcluded }: XmlSubset,
   method: CanonicalizationMethod,
 ): { text: string; cost: number } {
-  const pieces: string[] = [];
+  const fragments: string[] = [];
   let cost = 0;
   for (let frame; cost < SLICE_LENGTH && (frame = stack[stack.length - 1]);) {
     const node = frame.nodes[frame.index++];
-    let piece = '';
+    let fragment = '';
     if (node === undefined) {
-      piece = frame.endTag;
+      fragment = frame.endTag;
       stack.pop();
     } else if (!isElement(node)) {
-      piece = renderLeaf(node, method);
+      fragment = renderLeaf(node, method);
     } else if (!isExcluded?.(node)) {
       const isApex = stack.length === 1;
       const { text, renderedScope } = renderStartTag(node, isApex, frame.renderedScope, method);
-      piece = text;
+      fragment = text;
       stack.push({ nodes: node.children, index: 0, endTag: `</${node.name}>`, renderedScope });
     }
-    pieces.push(piece);
-    cost += piece.length + NODE_COST;
+    fragments.push(fragment);
+    cost += fragment.length + NODE_COST;
   }
-  return { text: pieces.join(''), cost };
+  return { text: fragments.join(''), cost };
 }
 
 const TEXT_ESCAPES = [

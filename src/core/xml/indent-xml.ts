@@ -170,15 +170,15 @@ function appendLine(
   let lineLength = 0;
   for (const { type, text } of tokens) {
     for (let start = 0; start < text.length;) {
-      const piece = sliceCodePoints(text, start, start + MAX_LINE_LENGTH);
-      if (lineLength + piece.length > MAX_LINE_LENGTH) {
+      const fragment = sliceCodePoints(text, start, start + MAX_LINE_LENGTH);
+      if (lineLength + fragment.length > MAX_LINE_LENGTH) {
         lines.push({ depth, tokens: lineTokens });
         lineTokens = [];
         lineLength = 0;
       }
-      lineTokens.push({ type, text: piece });
-      lineLength += piece.length;
-      start += piece.length;
+      lineTokens.push({ type, text: fragment });
+      lineLength += fragment.length;
+      start += fragment.length;
     }
   }
   lines.push({ depth, tokens: lineTokens });

@@ -69,8 +69,9 @@ class XmlParser {
   }
 
   private appendNode(node: XmlNode): void {
-    if (++this.nodeCount > MAX_NODE_COUNT)
+    if (++this.nodeCount > MAX_NODE_COUNT) {
       throw this.createError(`Node count exceeds ${MAX_NODE_COUNT}`);
+    }
     (this.openElement?.children ?? this.topLevelNodes).push(node);
   }
 
@@ -100,8 +101,9 @@ class XmlParser {
   }
 
   private parseStartTag(): void {
-    if (!this.openElement && this.elements.length > 0)
+    if (!this.openElement && this.elements.length > 0) {
       throw this.createError('Second root element');
+    }
     checkAncestorCount(this.depth, this.offset);
     const { element, isEmpty, end } = readStartTag(this.text, this.offset, this.openElement);
     this.appendNode(element);

@@ -1,6 +1,6 @@
-import { readOrNull } from '../asn1/read-or-null';
 import { areBytesEqual } from '../bytes';
-import { type Certificate, parseCertificate } from '../certificate/parse-certificate';
+import { type Certificate, parseReadableCertificates } from '../certificate/parse-certificate';
+import { hashParts } from '../crypto/compute-digest';
 import type { CryptoProvider } from '../crypto/provider';
 import { readHashAlgorithm } from './algorithm-uris';
 import { findElements, readBase64, type XmlElement } from './xml-tree';
@@ -11,10 +11,9 @@ const MAX_CERTIFICATE_REFERENCE_COUNT = 10;
 
 /** Parses base64 certificate elements, skipping those that are unreadable. */
 export function readCertificates(elements: readonly XmlElement[]): Certificate[] {
-  return elements.slice(0, MAX_CERTIFICATE_COUNT).flatMap((element) => {
-    const der = readBase64(element);
-    return (der && readOrNull(() => parseCertificate(der))) ?? [];
-  });
+  return parseReadableCertificates(
+    elements.slice(0, MAX_CERTIFICATE_COUNT).flatMap((element) => readBase64(element) ?? []),
+  );
 }
 
 /** The `Cert` elements of `SigningCertificate` and `SigningCertificateV2` (EN 319 132-1 §5.2.2). */
@@ -39,9 +38,8 @@ export function matchCertificateReferences(
     }
     const [digestValue] = findElements(reference, 'CertDigest', 'DigestValue');
     const expectedDigest = digestValue && readBase64(digestValue);
-    const hash = crypto.createHash(algorithm);
-    hash.update(certificate.der);
-    if (expectedDigest && areBytesEqual(hash.digest(), expectedDigest)) return 'match';
+    const digest = hashParts(algorithm, [certificate.der], crypto);
+    if (expectedDigest && areBytesEqual(digest, expectedDigest)) return 'match';
   }
   return outcome;
 }

@@ -9,7 +9,7 @@ import {
   readCanonicalizationMethod,
   readHashAlgorithm,
 } from './algorithm-uris';
-import { canonicalize, spendBudget, type XmlSubset } from './canonicalize';
+import { canonicalize, consumeBudget, type XmlSubset } from './canonicalize';
 import type { CanonicalizationMethod } from './render-start-tag';
 import { isSignature, requireElementById, type SignedDocument } from './signed-document';
 import {
@@ -66,7 +66,7 @@ export async function verifyReference(
 
   const transforms = findElements(reference, 'Transforms', 'Transform');
   if (hash && isBase64Object(target, transforms)) {
-    spendBudget(document.budget, target.children.length + getText(target).length);
+    consumeBudget(document.budget, target.children.length + getText(target).length);
     const content = readBase64(target);
     if (!content) return { status: 'digest_mismatch', target, hash };
     return { status: await compareDigest(hash, [content], expectedDigest, context), target, hash };

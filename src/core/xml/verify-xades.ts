@@ -2,8 +2,8 @@ import type { Certificate } from '../certificate/parse-certificate';
 import { verifyTimestampToken } from '../cms/verify-timestamp';
 import type { VerificationContext } from '../context';
 import { checkSignerCount } from '../signer-limit';
-import type { SignatureEvidence } from '../verdict/evidence';
-import type { Timestamp } from '../verdict/schema';
+import { createUnreadableEvidence, type SignatureEvidence } from '../verdict/evidence';
+import type { SignatureLocation, Timestamp } from '../verdict/schema';
 import {
   DEFAULT_CANONICALIZATION,
   DSIG_NAMESPACE,
@@ -25,6 +25,7 @@ import {
   XmlError,
 } from './xml-tree';
 
+const LOCATION: SignatureLocation = { type: 'xml' };
 const SIGNATURE_TAG_PATTERN = /[<:](?:Signature|SignatureValue|SignedInfo)[\s/>]/;
 
 /**
@@ -43,7 +44,7 @@ export async function verifyXadesSignatures(
   } catch (error) {
     if (!(error instanceof XmlError)) throw error;
     const isSigned = text.includes(DSIG_NAMESPACE) || text.includes('SignedInfo');
-    return isSigned ? [createUnreadableEvidence()] : [];
+    return isSigned ? [createUnreadableEvidence(LOCATION)] : [];
   }
 
   checkSignerCount(document.elements.filter(isSignature).length);
@@ -53,7 +54,8 @@ export async function verifyXadesSignatures(
     const requiredTargets = listContentElements(signature, document);
     evidence.push(await verifySignature(signature, requiredTargets, document, context));
   }
-  if (document.elements.some(isOrphanedSignedInfo)) evidence.push(createUnreadableEvidence());
+  if (document.elements.some(isOrphanedSignedInfo))
+    evidence.push(createUnreadableEvidence(LOCATION));
   return evidence;
 }
 
@@ -95,7 +97,7 @@ async function verifySignature(
     );
     return {
       ...result,
-      location: { type: 'xml' },
+      location: LOCATION,
       embeddedCertificates: certificates,
       declaredTime: signingTime ? readDateTime(signingTime) : null,
       timestamps,
@@ -103,7 +105,7 @@ async function verifySignature(
       countersignatures,
     };
   } catch (error) {
-    if (error instanceof XmlError) return createUnreadableEvidence();
+    if (error instanceof XmlError) return createUnreadableEvidence(LOCATION);
     throw error;
   }
 }
@@ -124,19 +126,4 @@ async function verifyTimestamp(
   const messageParts =
     method && (await canonicalize({ apex: signatureValue }, method, budget, context));
   return verifyTimestampToken(tokenBytes, messageParts, 'signature', context, certificates);
-}
-
-function createUnreadableEvidence(): SignatureEvidence {
-  return {
-    location: { type: 'xml' },
-    integrity: 'signature_unreadable',
-    signerCertificate: null,
-    embeddedCertificates: [],
-    signatureAlgorithm: null,
-    digestAlgorithm: null,
-    declaredTime: null,
-    timestamps: [],
-    revocationData: { crls: [], ocspResponses: [] },
-    countersignatures: [],
-  };
 }

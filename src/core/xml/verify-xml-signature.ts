@@ -145,8 +145,9 @@ async function verifySigner(
     const outcome = check
       ? crypto.verifySignature({ ...check, publicKey: certificate.publicKey })
       : 'unsupported';
-    if (outcome === 'verified')
+    if (outcome === 'verified') {
       return { status: REFERENCE_STATUSES[referenceOutcome], certificate };
+    }
     // That a certificate of someone else does not fit says nothing about the signature.
     if (referenceOutcome !== 'mismatch') {
       const status = outcome === 'mismatch' ? 'signature_mismatch' : 'unsupported_algorithm';
