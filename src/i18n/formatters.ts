@@ -4,7 +4,6 @@ import { createNumberFormatters, type NumberFormatters } from './number-formatte
 
 /** Each `time` is an ISO 8601 instant, shown in the phone's time zone. */
 export interface Formatters extends NumberFormatters {
-  locale: string;
   /** 8 Jan 2027 */
   formatDate(time: string): string;
   /** 8 Jan */
@@ -31,7 +30,6 @@ export function createFormatters(language: string): Formatters {
   const timeOptions = { hour: '2-digit', minute: '2-digit' } as const;
 
   return {
-    locale,
     formatDate: createDateFormatter(dateOptions),
     formatDayAndMonth: createDateFormatter({ day: 'numeric', month: 'short' }),
     formatTime: createDateFormatter(timeOptions),

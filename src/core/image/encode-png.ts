@@ -1,7 +1,7 @@
 import { utf8fromString } from '@exodus/bytes/utf8.js';
 import { Zlib } from 'fflate';
 
-import { createDataView, joinParts } from './binary';
+import { createDataView, joinByteArrays } from './binary';
 import { computeCrc32 } from './crc32';
 import type { ImageSize } from './image-size';
 
@@ -38,7 +38,7 @@ export async function encodePng(
     zlib.push(scanlines.subarray(offset, end), end >= scanlines.length);
     await yieldControl();
   }
-  return joinParts([PNG_SIGNATURE, ...chunks, encodeChunk('IEND', new Uint8Array())]);
+  return joinByteArrays([PNG_SIGNATURE, ...chunks, encodeChunk('IEND', new Uint8Array())]);
 }
 
 function encodeHeader({ width, height, bitDepth, colorType }: PngImage): Uint8Array {

@@ -27,7 +27,7 @@ const PAYMENT_DETAIL_FIELDS = [
   'CFQuietanzante',
 ] as const;
 
-export function isCreditNoteType(docType: string | null): boolean {
+function isCreditNoteType(docType: string | null): boolean {
   return docType !== null && CREDIT_NOTE_TYPES.includes(docType);
 }
 

@@ -1,4 +1,5 @@
 import { fromBase64 } from '@exodus/bytes/base64.js';
+import { concatBytes } from '@noble/hashes/utils.js';
 import { Unzip, UnzipInflate } from 'fflate';
 
 import { MAX_FILE_SIZE } from '../limits';
@@ -58,7 +59,7 @@ function extractArchive(archive: Uint8Array): UnpackedAttachment {
       if (error) throw error;
       chunks.push(chunk);
       extractedSize += chunk.length;
-      if (isFinal) files.push({ name: sanitizeText(entry.name), bytes: concatBytes(chunks) });
+      if (isFinal) files.push({ name: sanitizeText(entry.name), bytes: concatBytes(...chunks) });
     };
     entry.start();
   });
@@ -73,14 +74,4 @@ function extractArchive(archive: Uint8Array): UnpackedAttachment {
   }
   if (files.length < entryCount) return { failure: 'damaged' };
   return files.length > 0 ? { files } : { failure: 'empty' };
-}
-
-function concatBytes(chunks: Uint8Array[]): Uint8Array {
-  const bytes = new Uint8Array(chunks.reduce((size, chunk) => size + chunk.length, 0));
-  let offset = 0;
-  for (const chunk of chunks) {
-    bytes.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return bytes;
 }

@@ -1,6 +1,6 @@
 import { decodeImage, toRGBA8, type IFD } from 'utif2';
 
-import { joinParts } from '../binary';
+import { joinByteArrays } from '../binary';
 import { ImageError } from '../errors';
 import type { ImageSize } from '../image-size';
 import { readJpegHeader } from '../jpeg-header';
@@ -82,7 +82,7 @@ function convertStrip(
     Object.entries(fields).map(([name, values]) => [`t${TIFF_TAGS[name as TiffTagName]}`, values]),
   ) as IFD;
   const byteOrder = page.directory.isLittleEndian ? 0x49 : 0x4d;
-  const file = joinParts([Uint8Array.of(byteOrder, byteOrder), strip]);
+  const file = joinByteArrays([Uint8Array.of(byteOrder, byteOrder), strip]);
 
   try {
     decodeImage(file.buffer as ArrayBuffer, ifd);

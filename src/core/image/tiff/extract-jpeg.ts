@@ -1,5 +1,5 @@
 import { areBytesEqual } from '../../bytes';
-import { createDataView, joinParts } from '../binary';
+import { createDataView, joinByteArrays } from '../binary';
 import { ImageError } from '../errors';
 import {
   FRAME_HEIGHT_OFFSET,
@@ -54,7 +54,7 @@ function extractInterchangeStream(bytes: Uint8Array, page: TiffPage): Uint8Array
   if (header.width !== page.width || header.height < page.height) {
     throw new ImageError('unsupported', 'Old-style JPEG stream does not cover its page');
   }
-  return joinParts([...encodeHeader(header, page.height, []), header.body]);
+  return joinByteArrays([...encodeHeader(header, page.height, []), header.body]);
 }
 
 /** Each strip restarts its coding, just as a restart interval of one scan does (T.81 §B.2.1). */
@@ -84,7 +84,7 @@ function joinStrips(page: TiffPage): Uint8Array | null {
     const marker = index === headers.length - 1 ? JPEG_MARKERS.endOfImage : restartMarker;
     return [removeEndMarker(body), Uint8Array.of(MARKER_PREFIX, marker)];
   });
-  return joinParts([...encodeHeader(firstHeader, page.height, addedSegments), ...scanParts]);
+  return joinByteArrays([...encodeHeader(firstHeader, page.height, addedSegments), ...scanParts]);
 }
 
 /** The number of minimum coded units in a strip. Null when strips cannot be restart intervals. */
@@ -105,7 +105,7 @@ function findRestartInterval(header: JpegHeader, stripHeight: number): number | 
 
 function haveSameCoding(left: JpegHeader, right: JpegHeader): boolean {
   const [leftBytes, rightBytes] = [left, right].map((header) =>
-    joinParts(encodeHeader(header, 0, [])),
+    joinByteArrays(encodeHeader(header, 0, [])),
   );
   return areBytesEqual(leftBytes!, rightBytes!);
 }
