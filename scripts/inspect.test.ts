@@ -5,6 +5,7 @@ import path from 'node:path';
 
 import { signCms } from '../dev/fixtures/cms/sign-cms';
 import { wrapInPem } from '../dev/fixtures/cms/text-wrappers';
+import { DSIG_NAMESPACE } from '../dev/fixtures/xml/canonical-form';
 import { italianRoot } from '../dev/pki/authorities';
 import { lawyer } from '../dev/pki/signers';
 import { MAX_FILE_SIZE } from '../src/core/limits';
@@ -56,6 +57,8 @@ describe(`with a heap of ${MAX_HEAP_MEBIBYTES} MB`, () => {
     const head = signCms(text, { chunkSize: 100 }).subarray(0, 20);
     return Buffer.concat([head, Buffer.alloc(LARGE_SIZE, '3180', 'hex')]);
   };
+  const repeatXmlSignatures = () =>
+    `<a xmlns="${DSIG_NAMESPACE}">${'<Signature/>'.repeat(2_000_000)}</a>`;
   const signers = Array(101).fill({ certificate: lawyer });
 
   test.each([
@@ -67,7 +70,8 @@ describe(`with a heap of ${MAX_HEAP_MEBIBYTES} MB`, () => {
     ],
     ['ASN.1 depth', nestSequences, { exceededLimit: 'structure_depth' }],
     ['XML depth', () => Buffer.alloc(LARGE_SIZE, '<a>'), { exceededLimit: 'structure_depth' }],
-    ['signer count', () => signCms(text, { signers }), { exceededLimit: 'signer_count' }],
+    ['XML signer count', repeatXmlSignatures, { exceededLimit: 'signer_count' }],
+    ['CMS signer count', () => signCms(text, { signers }), { exceededLimit: 'signer_count' }],
   ])('names the limit of the %s', (_, createBytes, expected) => {
     expect(runInspect(writeInput('limit', createBytes())).reports).toMatchObject([expected]);
   });

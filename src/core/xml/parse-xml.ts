@@ -19,13 +19,14 @@ const CDATA_OPENING = '<![CDATA[';
 /**
  * Parses well-formed, namespace-aware XML in slices, keeping everything that canonicalization
  * needs. Throws `XmlError` for anything else, a DOCTYPE included, and `InspectionError` past
- * `MAX_STRUCTURE_DEPTH`.
+ * `MAX_STRUCTURE_DEPTH`. `onElement` receives each element before its children are read.
  */
 export async function parseXml(
   source: string,
   { yieldControl }: Pick<TaskContext, 'yieldControl'>,
+  onElement?: (element: XmlElement) => void,
 ): Promise<XmlDocument> {
-  const parser = new XmlParser(source);
+  const parser = new XmlParser(source, onElement);
   while (parser.parseSlice()) await yieldControl?.();
   return parser.getDocument();
 }
@@ -39,7 +40,10 @@ class XmlParser {
   private nodeCount = 0;
   private offset: number;
 
-  constructor(source: string) {
+  constructor(
+    source: string,
+    private readonly onElement?: (element: XmlElement) => void,
+  ) {
     // XML 1.0 §2.11.
     this.text = source.replaceAll('\r\n', '\n').replaceAll('\r', '\n');
     this.offset = DECLARATION_PATTERN.exec(this.text)?.[0].length ?? 0;
@@ -108,6 +112,7 @@ class XmlParser {
     const { element, isEmpty, end } = readStartTag(this.text, this.offset, this.openElement);
     this.appendNode(element);
     this.elements.push(element);
+    this.onElement?.(element);
     this.offset = end;
     if (!isEmpty) {
       this.openElement = element;

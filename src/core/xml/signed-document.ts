@@ -1,4 +1,5 @@
 import type { TaskContext } from '../context';
+import { checkSignerCount } from '../signer-limit';
 import { DSIG_NAMESPACE } from './algorithm-uris';
 import { type CanonicalizationBudget, createCanonicalizationBudget } from './canonicalize';
 import { restoreLatin1Controls } from './decode-xml';
@@ -16,17 +17,19 @@ export interface SignedDocument extends XmlDocument {
 
 const ID_ATTRIBUTE_NAMES = new Set(['Id', 'ID', 'id']);
 
-/** Throws as `parseXml` does. */
+/** Throws as `parseXml` does, and as soon as the signatures pass the signer limit. */
 export async function parseSignedDocument(
   text: string,
   context: TaskContext,
 ): Promise<SignedDocument> {
-  const document = await parseXml(restoreLatin1Controls(text), context);
   const signatures: XmlElement[] = [];
   const elementsById = new Map<string, XmlElement | null>();
-  for (const element of document.elements) {
-    if (isSignature(element) && !findAncestorOrSelf(element.parent, isSignature)) {
-      signatures.push(element);
+  let signerCount = 0;
+
+  function indexElement(element: XmlElement): void {
+    if (isSignature(element)) {
+      checkSignerCount(++signerCount);
+      if (!findAncestorOrSelf(element.parent, isSignature)) signatures.push(element);
     }
     for (const { localName, value } of element.attributes) {
       if (!ID_ATTRIBUTE_NAMES.has(localName)) continue;
@@ -34,6 +37,8 @@ export async function parseSignedDocument(
       elementsById.set(value, isShared ? null : element);
     }
   }
+
+  const document = await parseXml(restoreLatin1Controls(text), context, indexElement);
   return { ...document, signatures, elementsById, budget: createCanonicalizationBudget(document) };
 }
 

@@ -1,7 +1,6 @@
 import type { Certificate } from '../certificate/parse-certificate';
 import { verifyTimestampToken } from '../cms/verify-timestamp';
 import type { VerificationContext } from '../context';
-import { checkSignerCount } from '../signer-limit';
 import { createUnreadableEvidence, type SignatureEvidence } from '../verdict/evidence';
 import type { SignatureLocation, Timestamp } from '../verdict/schema';
 import {
@@ -47,15 +46,14 @@ export async function verifyXadesSignatures(
     return isSigned ? [createUnreadableEvidence(LOCATION)] : [];
   }
 
-  checkSignerCount(document.elements.filter(isSignature).length);
-
   const evidence: SignatureEvidence[] = [];
   for (const signature of document.signatures) {
     const requiredTargets = listContentElements(signature, document);
     evidence.push(await verifySignature(signature, requiredTargets, document, context));
   }
-  if (document.elements.some(isOrphanedSignedInfo))
+  if (document.elements.some(isOrphanedSignedInfo)) {
     evidence.push(createUnreadableEvidence(LOCATION));
+  }
   return evidence;
 }
 
