@@ -45,17 +45,26 @@ class Disk {
     this.history.push(new Map(this.entries));
   }
 
-  removeTree(rootPath: string): void {
-    for (const entryPath of this.entries.keys()) {
-      if (`${entryPath}/`.startsWith(`${rootPath}/`)) this.entries.delete(entryPath);
-    }
-    this.history.push(new Map(this.entries));
+  private listTree(rootPath: string): string[] {
+    return [...this.entries.keys()].filter((key) => `${key}/`.startsWith(`${rootPath}/`));
   }
 
-  renameFile(sourcePath: string, destinationPath: string): void {
-    const bytes = this.readFile(sourcePath);
-    this.entries.delete(sourcePath);
-    this.setEntry(destinationPath, bytes);
+  /** Removes one entry at a time, children first, as both platforms do. */
+  removeTree(rootPath: string): void {
+    for (const entryPath of this.listTree(rootPath).sort().reverse()) {
+      this.entries.delete(entryPath);
+      this.history.push(new Map(this.entries));
+    }
+  }
+
+  renameTree(sourcePath: string, destinationPath: string): void {
+    if (!this.entries.has(sourcePath)) throw new Error(`ENOENT: ${sourcePath}`);
+    for (const entryPath of this.listTree(sourcePath)) {
+      const entry = this.entries.get(entryPath) ?? null;
+      this.entries.delete(entryPath);
+      this.entries.set(destinationPath + entryPath.slice(sourcePath.length), entry);
+    }
+    this.history.push(new Map(this.entries));
   }
 
   readFile(filePath: string): Uint8Array {

@@ -63,6 +63,12 @@ class FileSystemDirectory extends FileSystemPath {
     disk.createDirectories(toPath(this.uri));
   }
 
+  /** Both platforms move into a destination that exists, and rename to one that does not. */
+  moveSync(destination: FileSystemDirectory): void {
+    const childName = destination.exists ? path.posix.basename(toPath(this.uri)) : '';
+    disk.renameTree(toPath(this.uri), path.posix.join(toPath(destination.uri), childName));
+  }
+
   /** Only for a picked directory, whose provider numbers a name that is taken. */
   createFile(name: string, mimeType: string): { uri: string } {
     const isTaken = [...disk.providerFiles.values()].some((file) => file.displayName === name);
@@ -139,7 +145,7 @@ class FileSystemFile extends FileSystemPath {
 
   moveSync(destination: FileSystemPath, options?: RelocationOptions): void {
     const destinationPath = this.prepareDestination(destination, options);
-    disk.renameFile(toPath(this.uri), destinationPath);
+    disk.renameTree(toPath(this.uri), destinationPath);
     this.uri = toUri(destinationPath);
   }
 }

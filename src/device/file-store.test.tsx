@@ -114,6 +114,16 @@ describe.each(PLATFORMS)('on %s', (platform) => {
     expect(disk.listFiles()).toEqual([]);
   });
 
+  test('removes all of a directory tree or none of it after a kill at any instant', async () => {
+    await launchStore().writeFile('documents/a/source', BYTES);
+    await launchStore().writeFile('documents/b/source', BYTES);
+    const fileCounts = await readAfterEachKill(
+      (store) => store.remove('documents'),
+      async () => disk.listFiles().length,
+    );
+    expect(fileCounts).toEqual(new Set([2, 0]));
+  });
+
   test('accepts the removal of a missing path', async () => {
     await expect(launchStore().remove('documents/a')).resolves.toBeUndefined();
   });

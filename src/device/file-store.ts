@@ -6,7 +6,7 @@ import { StorageFullError, type FileStore, type IncomingFile } from '@/services/
 
 import { recoverFile, writeAtomically } from './atomic-write';
 import type { IncomingCopies } from './incoming-copies';
-import { removeIfExists, sandboxDirectory, stagingDirectory } from './paths';
+import { discardedDirectory, removeIfExists, sandboxDirectory, stagingDirectory } from './paths';
 
 const STAGED_FILE_NAME = 'staged';
 
@@ -68,9 +68,17 @@ function listDirectories(path: string): string[] {
   return directory.list().flatMap((entry) => (entry instanceof Directory ? [entry.name] : []));
 }
 
+/** A rename is atomic and a recursive deletion is not, so a kill never leaves a part in place. */
+function removeDirectory(directory: Directory): void {
+  removeIfExists(discardedDirectory);
+  directory.moveSync(discardedDirectory);
+  discardedDirectory.delete();
+}
+
 export function createFileStore(incomingCopies: IncomingCopies): FileStore {
-  // Anything staged belongs to a write that a kill interrupted.
+  // Anything here belongs to a write or a removal that a kill interrupted.
   removeIfExists(stagingDirectory);
+  removeIfExists(discardedDirectory);
 
   const lastOperations = new Map<string, Promise<unknown>>();
 
@@ -92,7 +100,7 @@ export function createFileStore(incomingCopies: IncomingCopies): FileStore {
 
   async function remove(path: string): Promise<void> {
     const directory = new Directory(sandboxDirectory, path);
-    if (directory.exists) directory.delete();
+    if (directory.exists) removeDirectory(directory);
     else await accessFile(path, removeIfExists);
   }
 

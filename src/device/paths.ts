@@ -4,6 +4,8 @@ import { Directory, File, Paths } from 'expo-file-system';
 export const sandboxDirectory = new Directory(Paths.document, 'sandbox');
 /** Beside the sandbox, because a rename out of the cache can be a copy on Android. */
 export const stagingDirectory = new Directory(Paths.document, 'staging');
+/** Where a directory moves to be deleted. */
+export const discardedDirectory = new Directory(Paths.document, 'discarded');
 export const receivedDirectory = new Directory(Paths.cache, 'received');
 export const exportsDirectory = new Directory(Paths.cache, 'exports');
 
