@@ -2,7 +2,7 @@ import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
-import { JetBrainsMono_400Regular } from '@expo-google-fonts/jetbrains-mono/400Regular';
+import { IBMPlexMono_400Regular } from '@expo-google-fonts/ibm-plex-mono/400Regular';
 import type { TextStyle } from 'react-native';
 
 export const fontAssets = {
@@ -10,7 +10,7 @@ export const fontAssets = {
   Inter_500Medium,
   Inter_600SemiBold,
   Inter_700Bold,
-  JetBrainsMono_400Regular,
+  IBMPlexMono_400Regular,
 };
 
 export const textStyles = {
@@ -28,8 +28,8 @@ export const textStyles = {
   labelStrong: { fontFamily: 'Inter_600SemiBold', fontSize: 13, lineHeight: 18 },
   label: { fontFamily: 'Inter_400Regular', fontSize: 13, lineHeight: 18 },
   badge: { fontFamily: 'Inter_600SemiBold', fontSize: 12, lineHeight: 16 },
-  code: { fontFamily: 'JetBrainsMono_400Regular', fontSize: 14, lineHeight: 20 },
-  codeSmall: { fontFamily: 'JetBrainsMono_400Regular', fontSize: 13, lineHeight: 20 },
+  code: { fontFamily: 'IBMPlexMono_400Regular', fontSize: 14, lineHeight: 20 },
+  codeSmall: { fontFamily: 'IBMPlexMono_400Regular', fontSize: 13, lineHeight: 20 },
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof textStyles;

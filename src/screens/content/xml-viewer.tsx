@@ -109,6 +109,5 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: CARD_RADIUS,
     borderBottomRightRadius: CARD_RADIUS,
   },
-  // The font's ligatures would merge characters such as `</` and `-->`.
-  text: { maxWidth: '100%', fontVariant: ['no-contextual'] },
+  text: { maxWidth: '100%' },
 });
