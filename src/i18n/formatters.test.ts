@@ -63,3 +63,7 @@ test.each([
 ])('formats %i bytes as %s', (byteCount, expected) => {
   expect(createFormatters('it').formatFileSize(byteCount)).toBe(expected);
 });
+
+test('joins the parts of a date with no-break spaces', () => {
+  expect(createFormatters('en').formatDate('2027-01-08T12:00:00Z')).toBe('8\u00A0Jan\u00A02027');
+});

@@ -4,7 +4,7 @@ import { createNumberFormatters, type NumberFormatters } from './number-formatte
 
 /** Each `time` is an ISO 8601 instant, shown in the phone's time zone. */
 export interface Formatters extends NumberFormatters {
-  /** 8 Jan 2027 */
+  /** 8 Jan 2027, which a line break in a sentence does not split. */
   formatDate(time: string): string;
   /** 8 Jan */
   formatDayAndMonth(time: string): string;
@@ -28,9 +28,10 @@ export function createFormatters(language: string): Formatters {
 
   const dateOptions = { day: 'numeric', month: 'short', year: 'numeric' } as const;
   const timeOptions = { hour: '2-digit', minute: '2-digit' } as const;
+  const formatBreakableDate = createDateFormatter(dateOptions);
 
   return {
-    formatDate: createDateFormatter(dateOptions),
+    formatDate: (time) => formatBreakableDate(time).replaceAll(' ', '\u00A0'),
     formatDayAndMonth: createDateFormatter({ day: 'numeric', month: 'short' }),
     formatTime: createDateFormatter(timeOptions),
     formatDateTime: createDateFormatter({ ...dateOptions, ...timeOptions, timeZoneName: 'short' }),

@@ -61,7 +61,7 @@ describe('the verdict', () => {
     await fireEvent.press(screen.getByRole('tab', { name: 'Content' }));
     expect(jest.mocked(notificationAsync).mock.calls).toEqual([[NotificationFeedbackType.Success]]);
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
-      'Valid signature. Signed by Mario Rossi on 8 Jan 2027',
+      'Valid signature. Signed by Mario Rossi on 8\u00A0Jan\u00A02027',
     );
   });
 
