@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { signCms } from '../../dev/fixtures/cms/sign-cms';
+import { lawyer } from '../../dev/pki/signers';
 import type { SampleId } from '../../dev/samples/create-samples';
 import { MAX_FILE_SIZE, MAX_SIGNER_COUNT } from '../../src/core/limits';
 import type { ImportFailure } from '../../src/stores/imports/imports-store';
@@ -51,7 +52,7 @@ const REFUSALS: Record<ImportFailure, (page: Page) => Promise<void>> = {
       Buffer.from(`308006092a864886f70d010702a080${'3080'.repeat(99)}`, 'hex'),
     ),
   signer_count(page) {
-    const signers = Array.from({ length: MAX_SIGNER_COUNT + 1 }, () => ({}));
+    const signers = Array.from({ length: MAX_SIGNER_COUNT + 1 }, () => ({ certificate: lawyer }));
     return shareBytes(page, 'Petizione.txt.p7m', signCms(Buffer.from('Petizione'), { signers }));
   },
   async unreadable_source(page) {

@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -29,6 +30,14 @@ export function ConfirmDialog({
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const isScreenFocused = useIsFocused();
+
+  // An incoming file opens another screen, and the question must not stay on top of it.
+  const cancel = useEffectEvent(onCancel);
+  useEffect(() => {
+    if (!isScreenFocused) cancel();
+  }, [isScreenFocused]);
+
   return (
     <Modal
       transparent

@@ -48,9 +48,8 @@ export function HistoryList(): ReactElement {
 
   function renderItem({ item }: { item: HistoryItem }): ReactElement {
     const { entry } = item;
-    // Until the lists are loaded, only the expiry of a verdict can be checked.
-    const currentKey = verificationKey ?? entry.verificationKey;
-    const isCurrent = isVerdictCurrent(entry, currentKey, getCurrentTime());
+    const isCurrent =
+      verificationKey !== null && isVerdictCurrent(entry, verificationKey, getCurrentTime());
     return (
       <>
         {item.isFirstInSection && <SectionTitle title={t(`sections.${item.section}`)} />}

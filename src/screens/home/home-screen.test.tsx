@@ -71,6 +71,14 @@ describe('Home', () => {
     expect(await findRow(/^Contratto/)).toBeVisible();
   });
 
+  test('a file that arrives withdraws the question about deleting', async () => {
+    const device = await renderHistory('valid');
+    await requestDeletion(/^Contratto/);
+    await shareToApp(device, 'valid');
+    await screen.findByText('Valid signature');
+    expect(screen.queryByText('Delete this document?', { includeHiddenElements: true })).toBeNull();
+  });
+
   test('a verdict that cannot be refreshed reads "To verify"', async () => {
     const device = await renderHistory('valid');
     await screen.unmount();

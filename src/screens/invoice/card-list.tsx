@@ -37,6 +37,8 @@ export function CardList({ sections, header, bottomInset = 0 }: CardListProps): 
     );
   return (
     <FlatList
+      // On Android, clipping disables text selection.
+      removeClippedSubviews={false}
       data={items}
       keyExtractor={getItemKey}
       renderItem={renderItem}

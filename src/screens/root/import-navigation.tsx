@@ -1,5 +1,6 @@
 import { usePathname, useRouter } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
+import { Keyboard } from 'react-native';
 
 import { useImportsStore } from '@/stores/stores-context';
 
@@ -7,17 +8,18 @@ import { useImportsStore } from '@/stores/stores-context';
 export function ImportNavigation(): null {
   const router = useRouter();
   const pathname = usePathname();
-  const latestJobId = useImportsStore((state) => state.jobs.at(-1)?.id);
+  const hasJobs = useImportsStore((state) => state.jobs.length > 0);
+  const needsImportScreen = hasJobs && pathname !== '/import';
 
   const showImportScreen = useEffectEvent(() => {
-    if (pathname === '/import') return;
+    Keyboard.dismiss();
     if (pathname !== '/') router.dismissTo('/');
     router.push('/import');
   });
 
   useEffect(() => {
-    if (latestJobId) showImportScreen();
-  }, [latestJobId]);
+    if (needsImportScreen) showImportScreen();
+  }, [needsImportScreen]);
 
   return null;
 }

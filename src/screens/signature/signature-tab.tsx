@@ -65,6 +65,8 @@ export function SignatureTab({ document, header }: SignatureTabProps): ReactElem
 
   return (
     <FlatList
+      // On Android, clipping disables text selection.
+      removeClippedSubviews={false}
       testID="signature-tab"
       data={items}
       keyExtractor={({ signer }) => signer.id}
