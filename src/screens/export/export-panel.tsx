@@ -57,9 +57,7 @@ export function ExportPanel({
               />
             }
             title={fileName}
-            description={t(
-              inspection.verdict === 'unsigned' ? 'unsignedDescription' : 'description',
-            )}
+            description={t(inspection.verdict === 'valid' ? 'signedDescription' : 'description')}
           />
         </View>
         <Card>

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { signCms } from '../../../dev/fixtures/cms/sign-cms';
+import { tamperWith } from '../../../dev/fixtures/cms/tamper';
 import { updateControlSettings } from '../../../dev/shared/control-settings';
 import { openInApp, pressButton, shareToApp } from '../../../dev/testing/render-app';
 import { createTestDevice } from '../../../dev/testing/test-device';
@@ -119,4 +120,11 @@ test('saving after Pro has ended leads back to the Paywall', async () => {
   device.clock.time = new Date('2028-06-01T00:00:00Z');
   await pressButton('Save to Files');
   expect(await screen.findByText(PAYWALL_TITLE)).toBeVisible();
+});
+
+test('a changed document is not described as the one that was signed', async () => {
+  await openInApp({ ...FILE, bytes: tamperWith(FILE.bytes, '%%EOF') });
+  await pressExport();
+  await buySingleExport();
+  expect(await screen.findByText('The exact document that you opened, unchanged.')).toBeVisible();
 });
