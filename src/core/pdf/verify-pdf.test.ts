@@ -77,6 +77,14 @@ describe('signers', () => {
     expect(await listIntegrityStatuses(pdf)).toEqual(['signature_unreadable']);
   });
 
+  test.each([
+    ['does not start as a dictionary', /<<\n\/Type \/Sig/, '< \n/Type /Sig'],
+    ['has lost its keys to a comment', /\/ByteRange/, '/%yteRange'],
+  ])('returns signature_unreadable when the signature %s', async (_, pattern, replacement) => {
+    const pdf = replaceText(await addSignature(createPdf()), pattern, replacement);
+    expect(await listIntegrityStatuses(pdf)).toEqual(['signature_unreadable']);
+  });
+
   test('numbers signers in signing order and gives the length of an earlier version', async () => {
     const first = await addSignature(createPdf());
     const { signatures } = await verify(await addSignature(await addTimestamp(first)));

@@ -1,39 +1,24 @@
 import { mergeRevocationData } from '../cms/revocation-data';
-import { verifyDetachedSignature, verifySha1Signature } from '../cms/verify-detached-signature';
-import { verifyTimestampToken } from '../cms/verify-timestamp';
 import type { VerificationContext } from '../context';
 import { checkSignerCount } from '../signer-limit';
 import type { SignatureEvidence } from '../verdict/evidence';
-import type { IntegrityStatus, SignatureLocation, Timestamp } from '../verdict/schema';
-import { type Budget, catchUnreadable } from './budget';
+import type { IntegrityStatus, Timestamp } from '../verdict/schema';
+import type { Budget } from './budget';
 import { assessLaterChanges, type LaterChanges } from './changes/assess-later-changes';
-import { findSignatures } from './signatures/find-signatures';
 import {
-  decodeContents,
-  listSignedParts,
-  type PdfSignature,
-  readDeclaredTime,
-} from './signatures/pdf-signature';
+  type CheckedSignature,
+  checkSignatures,
+  type LocatedSignature,
+} from './signatures/check-signatures';
+import { findSignatures } from './signatures/find-signatures';
+import { readDeclaredTime } from './signatures/pdf-signature';
 import { readFromSignedRevision } from './signatures/signed-revision';
 import { readValidationData, type ValidationData } from './signatures/validation-data';
 import { PdfFile } from './structure/pdf-file';
-import { isPadding } from './syntax/bytes';
 
 export interface PdfFindings {
   signatures: SignatureEvidence[];
   documentTimestamps: Timestamp[];
-}
-
-interface LocatedSignature {
-  signature: PdfSignature;
-  /** The length of the revision that it signs; null when its byte range covers none. */
-  signedLength: number | null;
-}
-
-interface CheckedSignature extends LocatedSignature {
-  /** Empty for a document timestamp. */
-  signers: SignatureEvidence[];
-  timestamp: Timestamp | null;
 }
 
 /** Finding a change or a gap outranks these, which do not show that the content was altered. */
@@ -59,23 +44,7 @@ export async function verifyPdf(
 
   const revisions = [...located.map(({ signature }) => signature.revision), lastRevision ?? []];
   const validationData = await readValidationData([...new Set(revisions.flat())], context);
-  const checked: CheckedSignature[] = [];
-  for (const entry of located) {
-    const signerCount = checked.filter(({ timestamp }) => !timestamp).length;
-    checked.push(
-      entry.signature.isDocumentTimestamp
-        ? {
-            ...entry,
-            signers: [],
-            timestamp: await verifyTimestamp(entry, validationData, context),
-          }
-        : {
-            ...entry,
-            signers: await verifySigners(entry, signerCount + 1, validationData, context),
-            timestamp: null,
-          },
-    );
-  }
+  const checked = await checkSignatures(located, validationData.certificates, context);
 
   const signedRevisions = checked
     .filter(({ signedLength }) => signedLength !== null)
@@ -91,57 +60,6 @@ export async function verifyPdf(
     ),
     documentTimestamps: checked.flatMap(({ timestamp }) => timestamp ?? []),
   };
-}
-
-async function verifyTimestamp(
-  { signature, signedLength }: LocatedSignature,
-  { certificates }: ValidationData,
-  context: VerificationContext,
-): Promise<Timestamp> {
-  const token = decodeContents(signature) ?? new Uint8Array();
-  const parts = listSignedParts(signature);
-  const timestamp = await verifyTimestampToken(token, parts, 'document', context, certificates);
-  return signedLength === null ? { ...timestamp, status: 'broken' } : timestamp;
-}
-
-async function verifySigners(
-  { signature, signedLength }: LocatedSignature,
-  signatureNumber: number,
-  { certificates }: ValidationData,
-  context: VerificationContext,
-): Promise<SignatureEvidence[]> {
-  const { bytes } = signature.revision.file;
-  const isEarlierVersion = signedLength !== null && !isPadding(bytes, signedLength, bytes.length);
-  const location: SignatureLocation = {
-    type: 'pdf',
-    signatureNumber,
-    signedVersionLength: isEarlierVersion ? signedLength : null,
-    laterChanges: [],
-  };
-  const { subFilter } = signature;
-  const verify = subFilter === 'adbe.pkcs7.sha1' ? verifySha1Signature : verifyDetachedSignature;
-  const cms = decodeContents(signature);
-  const signers =
-    cms &&
-    (await catchUnreadable(
-      verify(cms, listSignedParts(signature), location, context, certificates),
-    ));
-  if (signers?.length) return signers;
-  return [
-    {
-      location,
-      integrity:
-        subFilter === 'adbe.x509.rsa_sha1' ? 'unsupported_algorithm' : 'signature_unreadable',
-      signerCertificate: null,
-      embeddedCertificates: [],
-      signatureAlgorithm: null,
-      digestAlgorithm: null,
-      declaredTime: null,
-      timestamps: [],
-      revocationData: { crls: [], ocspResponses: [] },
-      countersignatures: [],
-    },
-  ];
 }
 
 function isAuthentic({ signers, timestamp }: CheckedSignature): boolean {

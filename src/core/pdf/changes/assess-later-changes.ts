@@ -7,6 +7,7 @@ import { getFieldName } from '../structure/form';
 import type { Revision } from '../structure/revision';
 import { isPadding } from '../syntax/bytes';
 import type { Change } from './change';
+import { activatesLinearization } from './check-update';
 import { compareRevisions } from './compare-revisions';
 import { findUnchangedObjects, type UnchangedObjects } from './unchanged-objects';
 
@@ -71,6 +72,7 @@ async function listChanges(
   context: TaskContext,
 ): Promise<Change[] | null> {
   const { bytes } = earlier.file;
+  if (activatesLinearization(earlier)) return null;
   if (isPadding(bytes, earlier.length, later?.length ?? bytes.length)) return [];
   if (!later) return null;
   const signedFieldNames = new Set(

@@ -3,6 +3,7 @@ import {
   appendText,
   createPageContent,
   createPdf,
+  formatCatalog,
   ObjectNumber,
   replaceText,
 } from '../../../../dev/fixtures/pdf/create-pdf';
@@ -63,6 +64,17 @@ test('returns modified_after_signing when a rebuild selects a signed but unliste
   const first = await addSignature(shadow);
   const pdf = appendText(first, ' '.repeat(5000));
   expect(await listIntegrityStatuses(pdf)).toEqual(['modified_after_signing']);
+});
+
+test('returns signature_unreadable when padding completes the length of a linearized file', async () => {
+  const FINAL_LENGTH = 30_000;
+  const linearized = createPdf({
+    [ObjectNumber.Catalog]: formatCatalog(`/Linearized 1 /L ${FINAL_LENGTH}`),
+  });
+  const updated = appendObjects(await addSignature(linearized), UNUSED_OBJECT);
+  const padding = `%${'-'.repeat(FINAL_LENGTH - updated.length - 2)}\n`;
+  const pdf = replaceText(updated, /startxref/, `${padding}startxref`);
+  expect(await listIntegrityStatuses(pdf)).toEqual(['signature_unreadable']);
 });
 
 describe('with a change that only some viewers follow', () => {

@@ -10,7 +10,7 @@ import type { PdfFile } from '../structure/pdf-file';
 import { hasStreamType, scanObjects } from '../structure/rebuild-revision';
 import type { Revision } from '../structure/revision';
 import { findLastText, findText } from '../syntax/bytes';
-import type { IndirectObject } from '../syntax/objects';
+import { type IndirectObject, toDictionary, toNumber } from '../syntax/objects';
 import { Parser } from '../syntax/parser';
 
 /** Viewers search between these distances from the end for `startxref`, and then rebuild. */
@@ -37,6 +37,20 @@ export function hasInconsistentUpdate(revision: Revision, start: number): boolea
   return (
     trailers.length > sections.length ||
     objects.some((object) => !listedObjects.has(object) && !hasStreamType(object, 'XRef'))
+  );
+}
+
+/**
+ * While a file has the length that its linearization dictionary states, some viewers read it through
+ * another table and first page (ISO 32000-2 §F.3.3). Appended bytes must not switch that on.
+ */
+export function activatesLinearization({ file, length: signedLength }: Revision): boolean {
+  const dictionary = toDictionary(readOrNull(() => file.readObject(file.headerOffset))?.value);
+  const statedLength = dictionary?.has('Linearized') ? toNumber(dictionary.get('L')) : null;
+  const { length } = file.bytes;
+  return (
+    signedLength < length &&
+    (statedLength === length || statedLength === length - file.headerOffset)
   );
 }
 

@@ -2,7 +2,7 @@ import { getFieldName, type InteractiveObject } from '../structure/form';
 import type { Revision } from '../structure/revision';
 import { type PdfDictionary, type PdfValue, toNumber } from '../syntax/objects';
 import { ANNOTATION_CHANGE, type Change, createContentChange } from './change';
-import { hasFormDefaultChanged } from './form-defaults';
+import { hasGeneratedAppearanceChanged } from './generated-appearance';
 import type { ValueComparator } from './value-comparator';
 
 /** Links and tagging. The objects under `Kids` are compared on their own. */
@@ -88,10 +88,14 @@ export function compareInteractiveObjects(
 /** In the field tree, an object without a type is a parent from which fields inherit. */
 function classifyAnnotationDifference(
   comparator: ValueComparator,
-  { earlier, changedKeys, hasMoved }: Difference,
+  { earlier, later, changedKeys, hasMoved }: Difference,
   isInFieldTree: boolean,
 ): Change[] {
-  if (changedKeys.length === 0 && !hasMoved && !hasFormDefaultChanged(comparator, earlier))
+  if (
+    changedKeys.length === 0 &&
+    !hasMoved &&
+    !hasGeneratedAppearanceChanged(comparator, earlier, later)
+  )
     return [];
   if (!isInFieldTree) return [ANNOTATION_CHANGE];
   return [{ type: 'annotations', fieldName: getFieldName(comparator.earlier, earlier) }];
@@ -110,7 +114,7 @@ function classifyFieldDifference(
       comparator.earlier.getInheritedValue(earlier, 'V'),
       comparator.later.getInheritedValue(later, 'V'),
     ) ||
-    hasFormDefaultChanged(comparator, earlier);
+    hasGeneratedAppearanceChanged(comparator, earlier, later);
   if (hasNewValue) types.push('form_values');
   return types.map((type) => ({ type, fieldName: getFieldName(comparator.earlier, earlier) }));
 }

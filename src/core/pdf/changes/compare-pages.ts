@@ -43,17 +43,20 @@ function hasSamePosition(earlier: PageTreeNode, later: PageTreeNode): boolean {
 
 /** The `/Parent` of such a page is the node that lists it, which is compared on its own. */
 function isUnchangedPage(
-  { unchangedObjects }: ValueComparator,
+  comparator: ValueComparator,
   earlier: PageTreeNode,
   later: PageTreeNode,
 ): boolean {
+  const hasPlainParent =
+    !earlier.hasForeignParent && !later.hasForeignParent && !later.hasAmbiguousLink;
   return (
     earlier.isPage &&
-    earlier.dictionary === later.dictionary &&
-    !earlier.hasForeignParent &&
-    !later.hasForeignParent &&
-    !later.hasAmbiguousLink &&
-    (unchangedObjects?.hasEntries(earlier.dictionary, IGNORED_PAGE_KEYS_AND_PARENT) ?? false)
+    hasPlainParent &&
+    comparator.isUnchangedDictionary(
+      earlier.dictionary,
+      later.dictionary,
+      IGNORED_PAGE_KEYS_AND_PARENT,
+    )
   );
 }
 

@@ -19,7 +19,7 @@ import { listIntegrityStatuses } from '../../../../dev/fixtures/pdf/list-integri
 import { addSignature, addTimestamp } from '../../../../dev/fixtures/pdf/test-signatures';
 import { unlistedTimestampAuthority } from '../../../../dev/pki/authorities';
 
-const { AmountField, Catalog, Content, Font, Form, Page, Pages, Resources } = ObjectNumber;
+const { AmountField, Catalog, Content, Font, Form, Pages, Resources } = ObjectNumber;
 const INTACT = ['intact'];
 const MODIFIED = ['modified_after_signing'];
 const appearance = { rect: [0, 0, 595, 842], lines: ['Pay 900 euro'] };
@@ -202,6 +202,28 @@ describe('incremental saving', () => {
   });
 });
 
+describe('a page that no update writes again', () => {
+  const secondPage = {
+    [Pages]: '<< /Type /Pages /Kids [3 0 R 20 0 R] /Count 2 /MediaBox [0 0 595 842] >>',
+    20: '<< /Type /Page /Parent 2 0 R /Contents 21 0 R /Resources << /XObject << /X1 90 0 R >> >> >>',
+    21: createStream('', '/X1 Do'),
+  };
+
+  test.each([
+    ['its content is replaced', { 21: createPageContent('(Pay 900 euro) Tj') }],
+    ['its missing XObject is defined', { 90: createFormXObject('900') }],
+  ])('is modified for the earlier signers only when %s', async (_, change) => {
+    const signed = await addSignature(await addSignature(createPdf(secondPage)));
+    const pdf = await addSignature(await addSignature(appendObjects(signed, change)));
+    expect(await listIntegrityStatuses(pdf)).toEqual([
+      ...MODIFIED,
+      ...MODIFIED,
+      ...INTACT,
+      ...INTACT,
+    ]);
+  });
+});
+
 describe('shadow documents', () => {
   const drawsXObject = { [Content]: createStream('', '/X1 Do') };
   const layers = (hiddenLayers) =>
@@ -319,6 +341,15 @@ describe('shadow documents', () => {
         21: createPageContent('(Pay 100 euro) Tj'),
       },
       { 21: createPageContent('(Pay 900 euro) Tj') },
+    ],
+    [
+      'a style that a field inherits from an invisible signature field',
+      {
+        [AmountField]: formatAmountField('/V (100) /Parent 20 0 R'),
+        [Form]: '<< /Fields [20 0 R] >>',
+        20: '<< /FT /Sig /T (empty) /Kids [8 0 R] /DA (/F1 12 Tf) >>',
+      },
+      { 20: '<< /FT /Sig /T (empty) /Kids [8 0 R] /DA (/F1 12 Tf 1 g) >>' },
     ],
     [
       'a hidden value that /NeedAppearances reveals',

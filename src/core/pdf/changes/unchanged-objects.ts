@@ -1,101 +1,118 @@
 import { readOrNull } from '../../asn1/read-or-null';
-import type { Revision } from '../structure/revision';
+import { MAX_STRUCTURE_DEPTH } from '../../limits';
+import { Revision } from '../structure/revision';
 import { type PdfDictionary, PdfReference, PdfStream, type PdfValue } from '../syntax/objects';
 
+/** The required length of a value that is missing, unreadable, cyclic or too deep. */
+const UNKNOWN = Infinity;
+
 /**
- * Finds the values that no update can reach, and that are therefore equal in every revision. Each
- * object is read once, however many revisions are compared. A negative answer proves nothing: the
- * caller then compares the value in full.
+ * Finds the values that no update after a given revision can reach, which are therefore equal in
+ * that revision and in every later one. Each object is read once, however many revisions there are.
+ *
+ * The required length of a value is the length of the file from which it is as in the last revision.
+ * It covers the bytes of every object that the value leads to, and the last update that lists each.
  */
 export class UnchangedObjects {
-  private readonly resultsByNumber = new Map<number, boolean>();
-  private readonly resultsByDictionary = new Map<PdfDictionary, boolean>();
+  private readonly lengthsByNumber = new Map<number, number>();
+  private readonly lengthsByIgnoredKeys = new Map<
+    ReadonlySet<string>,
+    Map<PdfDictionary, number>
+  >();
 
   constructor(
-    private readonly firstRevision: Revision,
-    updatedNumbers: number[],
-  ) {
-    for (const objectNumber of updatedNumbers) this.resultsByNumber.set(objectNumber, false);
+    private readonly lastRevision: Revision,
+    /** By object number, the length of the last revision that adds a cross-reference entry for it. */
+    private readonly updateLengths: ReadonlyMap<number, number>,
+  ) {}
+
+  /** False proves nothing: the caller then compares the value in full. */
+  isUnchangedSince({ length }: Revision, reference: PdfReference): boolean {
+    return this.getObjectLength(reference.number, 0) <= length;
   }
 
-  /** Whether every object that `value` refers to, at any distance, is unchanged. */
-  hasValue(value: PdfValue): boolean {
-    const objectNumbers: number[] = [];
-    this.collectObjectNumbers(value, objectNumbers);
-    return this.hasObjects(objectNumbers);
+  /** Like `isUnchangedSince`, for every reference in the entries of `dictionary`. */
+  areEntriesUnchangedSince(
+    { length }: Revision,
+    dictionary: PdfDictionary,
+    ignoredKeys: ReadonlySet<string>,
+  ): boolean {
+    let lengths = this.lengthsByIgnoredKeys.get(ignoredKeys);
+    if (!lengths) this.lengthsByIgnoredKeys.set(ignoredKeys, (lengths = new Map()));
+    const requiredLength = lengths.get(dictionary) ?? this.measureEntries(dictionary, ignoredKeys);
+    lengths.set(dictionary, requiredLength);
+    return requiredLength <= length;
   }
 
-  /** Like `hasValue`. The result is cached, so pass the same `ignoredKeys` for one `dictionary`. */
-  hasEntries(dictionary: PdfDictionary, ignoredKeys: ReadonlySet<string>): boolean {
-    let result = this.resultsByDictionary.get(dictionary);
-    if (result === undefined) {
-      const objectNumbers: number[] = [];
-      dictionary.forEach((value, key) => {
-        if (!ignoredKeys.has(key)) this.collectObjectNumbers(value, objectNumbers);
-      });
-      result = this.hasObjects(objectNumbers);
-      this.resultsByDictionary.set(dictionary, result);
-    }
-    return result;
-  }
-
-  private collectObjectNumbers(value: PdfValue, objectNumbers: number[]): void {
-    if (value instanceof PdfReference) objectNumbers.push(value.number);
-    else if (value instanceof Map || Array.isArray(value)) {
-      this.firstRevision.file.budget.countSteps(value instanceof Map ? value.size : value.length);
-      value.forEach((child: PdfValue) => this.collectObjectNumbers(child, objectNumbers));
-    }
-  }
-
-  /** An object counts as unchanged during the search, which ends cycles, and not after a failure. */
-  private hasObjects(pendingNumbers: number[]): boolean {
-    const { resultsByNumber } = this;
-    const visitedNumbers: number[] = [];
-    const isUnchanged = readOrNull(() => {
-      for (let next = pendingNumbers.pop(); next !== undefined; next = pendingNumbers.pop()) {
-        const result = resultsByNumber.get(next);
-        if (result === false) return false;
-        if (result) continue;
-        resultsByNumber.set(next, true);
-        visitedNumbers.push(next);
-        if (!this.collectDependencies(next, pendingNumbers)) return false;
-      }
-      return true;
+  private measureEntries(dictionary: PdfDictionary, ignoredKeys: ReadonlySet<string>): number {
+    const references: PdfReference[] = [];
+    dictionary.forEach((value, key) => {
+      if (typeof value === 'object' && !ignoredKeys.has(key)) collectReferences(value, references);
     });
-    if (isUnchanged) return true;
-    for (const objectNumber of visitedNumbers) resultsByNumber.set(objectNumber, false);
-    return false;
+    return this.measureReferences(references, 0);
   }
 
-  /**
-   * Adds the objects that the value of `objectNumber` depends on. Returns false when appended bytes
-   * alone can change it: a missing object can appear, and a stream of wrong length can grow.
-   */
-  private collectDependencies(objectNumber: number, objectNumbers: number[]): boolean {
-    const object = this.firstRevision.getObject(objectNumber);
-    if (!object) return false;
+  private measureReferences(references: PdfReference[], depth: number): number {
+    this.lastRevision.file.budget.countSteps(references.length);
+    let requiredLength = 0;
+    for (const { number } of references) {
+      requiredLength = Math.max(requiredLength, this.getObjectLength(number, depth));
+      if (requiredLength === UNKNOWN) break;
+    }
+    return requiredLength;
+  }
+
+  private getObjectLength(objectNumber: number, depth: number): number {
+    let requiredLength = this.lengthsByNumber.get(objectNumber);
+    if (requiredLength === undefined) {
+      if (depth > MAX_STRUCTURE_DEPTH) return UNKNOWN;
+      this.lengthsByNumber.set(objectNumber, UNKNOWN);
+      requiredLength = readOrNull(() => this.measureObject(objectNumber, depth + 1)) ?? UNKNOWN;
+      this.lengthsByNumber.set(objectNumber, requiredLength);
+    }
+    return requiredLength;
+  }
+
+  private measureObject(objectNumber: number, depth: number): number {
+    const object = this.lastRevision.getObject(objectNumber);
+    if (!object) return UNKNOWN;
     const { value, references, streamNumber } = object;
-    for (const reference of references) objectNumbers.push(reference.number);
-    if (streamNumber !== null) objectNumbers.push(streamNumber);
-    return !(value instanceof PdfStream) || this.firstRevision.hasCorrectLength(value);
+    // A stream whose /Length is wrong ends at the next keyword, which an update can supply.
+    const end = value instanceof PdfStream ? this.lastRevision.getStatedEnd(value) : object.end;
+    return Math.max(
+      end ?? UNKNOWN,
+      this.updateLengths.get(objectNumber) ?? 0,
+      streamNumber === null ? 0 : this.getObjectLength(streamNumber, depth),
+      references.length === 0 ? 0 : this.measureReferences(references, depth),
+    );
   }
 }
 
 /**
- * Returns null unless each of `revisions` extends the cross-reference sections of the first. Only
- * then do the added sections list every object that is replaced, freed or new.
+ * Takes `revisions` in order of length. Returns null unless each extends the cross-reference sections
+ * of the one before: only then do the added sections list every replaced, freed or new object.
  */
 export function findUnchangedObjects(revisions: Revision[]): UnchangedObjects | null {
-  const [firstRevision] = revisions;
-  if (!firstRevision) return null;
-  const firstSections = firstRevision.sections;
-  // A section determines the chain behind it, so the newest one stands for all.
-  const isExtension = ({ sections }: Revision): boolean =>
-    sections.at(-firstSections.length) === firstSections[0];
-  if (!revisions.every(isExtension)) return null;
-  const addedSections = new Set(
-    revisions.flatMap(({ sections }) => sections.slice(0, -firstSections.length)),
-  );
-  const updatedNumbers = [...addedSections].flatMap((section) => section.listObjectNumbers());
-  return new UnchangedObjects(firstRevision, updatedNumbers);
+  const updateLengths = new Map<number, number>();
+  let [previous] = revisions;
+  if (!previous) return null;
+  for (const revision of revisions) {
+    const addedCount = revision.sections.length - previous.sections.length;
+    // A section determines the chain behind it, so the newest one stands for all.
+    if (revision.sections[addedCount] !== previous.sections[0]) return null;
+    for (const section of revision.sections.slice(0, addedCount)) {
+      for (const number of section.listObjectNumbers()) updateLengths.set(number, revision.length);
+    }
+    previous = revision;
+  }
+  // A copy, since a revision records the damage in what is read, and this reads more than is shown.
+  const lastRevision = new Revision(previous.file, previous.length, previous.sections);
+  return new UnchangedObjects(lastRevision, updateLengths);
+}
+
+function collectReferences(value: PdfValue, references: PdfReference[]): void {
+  if (value instanceof PdfReference) references.push(value);
+  else if (value instanceof Map || Array.isArray(value)) {
+    value.forEach((child: PdfValue) => collectReferences(child, references));
+  }
 }

@@ -42,7 +42,7 @@ export class ValueComparator {
   constructor(
     readonly earlier: Revision,
     readonly later: Revision,
-    readonly unchangedObjects: UnchangedObjects | null,
+    private readonly unchangedObjects: UnchangedObjects | null,
   ) {
     this.layerNumbers = new Set([earlier, later].flatMap(listLayerNumbers));
     this.formResources = readFormResources(later);
@@ -53,6 +53,7 @@ export class ValueComparator {
     later: PdfDictionary | null,
     ignoredKeys: ReadonlySet<string>,
   ): string[] {
+    if (this.isUnchangedDictionary(earlier, later, ignoredKeys)) return [];
     return listKeys(earlier, later).filter(
       (key) => !ignoredKeys.has(key) && !this.isEqual(key, earlier?.get(key), later?.get(key)),
     );
@@ -73,6 +74,21 @@ export class ValueComparator {
     return true;
   }
 
+  /** A quick proof that `listChangedKeys` finds nothing. False proves nothing. */
+  isUnchangedDictionary(
+    earlier: PdfDictionary | null,
+    later: PdfDictionary | null,
+    ignoredKeys: ReadonlySet<string>,
+  ): boolean {
+    if (!earlier || earlier !== later || !this.unchangedObjects) return false;
+    return this.unchangedObjects.areEntriesUnchangedSince(this.earlier, earlier, ignoredKeys);
+  }
+
+  private isUnchangedReference(value: PdfValue): boolean {
+    if (!(value instanceof PdfReference) || !this.unchangedObjects) return false;
+    return this.unchangedObjects.isUnchangedSince(this.earlier, value);
+  }
+
   private getEqualValues(isPainted: boolean): Map<PdfValue, PdfValue> {
     return isPainted ? this.equalPaintedValues : this.equalLinkedValues;
   }
@@ -80,10 +96,7 @@ export class ValueComparator {
   /** Compares the top level of `pair` and adds its children to `pending`. */
   private comparePair(pair: Pair, pending: Pair[], assumptions: Pair[]): boolean {
     const { isPainted } = pair;
-    // A link that is not painted often leads to a page, and so to the whole document.
-    const isSharedReference = pair.earlier === pair.later && pair.earlier instanceof PdfReference;
-    if (isPainted && isSharedReference && this.unchangedObjects?.hasValue(pair.earlier))
-      return true;
+    if (pair.earlier === pair.later && this.isUnchangedReference(pair.earlier)) return true;
     const earlier = this.earlier.resolve(pair.earlier);
     const later = this.later.resolve(pair.later);
     if (earlier !== pair.earlier || later !== pair.later) {

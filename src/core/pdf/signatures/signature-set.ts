@@ -10,7 +10,6 @@ import { type PdfSignature, readSignature } from './pdf-signature';
 export class SignatureSet {
   private readonly signatures = new Map<string, PdfSignature>();
   private readonly dictionaries = new Set<PdfSignature['dictionary']>();
-
   private readonly indexesByString = new Map<PdfString, number>();
   private readonly indexesByText = new Map<string, number>();
 
@@ -61,18 +60,20 @@ function listSignedFields(revision: Revision, pages: PageTreeNode[]): PdfSignatu
     const value = field.get('V');
     if (!(value instanceof PdfReference || value instanceof Map)) return [];
     const isSignatureField = revision.getInheritedValue(field, 'FT') === 'Sig';
-    if (isUnreadable(revision, value))
-      return isSignatureField ? readSignature(revision, null, field) : [];
-    const dictionary = toDictionary(revision.resolve(value));
+    const dictionary = toDictionary(readOrNull(() => revision.resolve(value)));
     const isSigned =
       dictionary?.has('ByteRange') || (isSignatureField && dictionary?.has('Contents'));
-    return isSigned ? readSignature(revision, dictionary, field) : [];
+    if (isSigned) return readSignature(revision, dictionary, field);
+    return isSignatureField && isDamaged(revision, value)
+      ? readSignature(revision, null, field)
+      : [];
   });
 }
 
-/** Whether `value` refers to an object that is in use but cannot be parsed. */
-function isUnreadable(revision: Revision, value: PdfValue): boolean {
+/** Whether `value` refers to an object that is in use, but is not a well-formed dictionary or null. */
+function isDamaged(revision: Revision, value: PdfValue): boolean {
   if (!(value instanceof PdfReference)) return false;
-  const isInUse = (revision.getEntry(value.number)?.type ?? 'free') !== 'free';
-  return isInUse && readOrNull(() => revision.getObject(value.number)) === null;
+  if ((revision.getEntry(value.number)?.type ?? 'free') === 'free') return false;
+  const object = readOrNull(() => revision.getObject(value.number));
+  return !object || object.isAmbiguous || !(object.value === null || object.value instanceof Map);
 }

@@ -1,5 +1,6 @@
 import { type Budget, createPdfError, STEPS_PER_PARSED_VALUE } from '../budget';
 import { CHARACTER_CLASSES, hasTextAt, WHITESPACE } from '../syntax/bytes';
+import { Lexer } from '../syntax/lexer';
 import { type PdfDictionary, PdfStream, toArray, toDictionary, toNumber } from '../syntax/objects';
 import { Parser } from '../syntax/parser';
 import { decodeStreamData, measureStreamData } from '../syntax/streams';
@@ -101,21 +102,21 @@ function readTableSection(
       // An entry that was located by its width must start a line.
       if (CHARACTER_CLASSES[bytes[entryOffset - 1] ?? 0] !== WHITESPACE)
         throw createSectionError(entryOffset);
-      const entry = readTableEntry(source, new Parser(bytes, entryOffset, budget));
+      const entry = readTableEntry(source, new Lexer(bytes, entryOffset, budget));
       entries.set(objectNumber, entry);
       return entry;
     },
   };
 }
 
-function readTableEntry({ headerOffset }: SectionSource, parser: Parser): CrossReferenceEntry {
-  const offset = parser.readInteger();
-  const generation = parser.readInteger();
+function readTableEntry({ headerOffset }: SectionSource, lexer: Lexer): CrossReferenceEntry {
+  const offset = lexer.readInteger();
+  const generation = lexer.readInteger();
   if (offset !== null && generation !== null) {
-    if (parser.readKeyword('n')) return createDirectEntry(offset, headerOffset);
-    if (parser.readKeyword('f')) return FREE_ENTRY;
+    if (lexer.readKeyword('n')) return createDirectEntry(offset, headerOffset);
+    if (lexer.readKeyword('f')) return FREE_ENTRY;
   }
-  throw createSectionError(parser.offset);
+  throw createSectionError(lexer.offset);
 }
 
 function readStreamSection(source: SectionSource, offset: number): CrossReferenceSection {

@@ -1,7 +1,7 @@
 import { PDFDocument } from '@cantoo/pdf-lib';
 
 import { appendObjects } from '../../../../dev/fixtures/pdf/append-revision';
-import { createPdf, ObjectNumber } from '../../../../dev/fixtures/pdf/create-pdf';
+import { appendText, createPdf, ObjectNumber } from '../../../../dev/fixtures/pdf/create-pdf';
 import { listIntegrityStatuses } from '../../../../dev/fixtures/pdf/list-integrity-statuses';
 import { createEncryptedSignedPdf } from '../../../../dev/fixtures/pdf/encrypted-pdf';
 import { createVerificationContext } from '../../../../dev/pki/verification-context';
@@ -40,6 +40,11 @@ describe.each(['RC4-40', 'RC4-128', 'AES-128', 'AES-256'])('%s', (algorithm) => 
 
     test('accepts every signer', async () => {
       expect(await listIntegrityStatuses(pdf)).toEqual(Array(3).fill('intact'));
+    });
+
+    test('accepts every signer when trailing text makes a viewer rebuild the table', async () => {
+      const extended = appendText(pdf, '-'.repeat(5000));
+      expect(await listIntegrityStatuses(extended)).toEqual(Array(3).fill('intact'));
     });
 
     test('rejects a replaced font for every signer', async () => {

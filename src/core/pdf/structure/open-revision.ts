@@ -1,8 +1,8 @@
 import { readOrNull } from '../../asn1/read-or-null';
 import { createPdfError } from '../budget';
 import { findLastText } from '../syntax/bytes';
+import { Lexer } from '../syntax/lexer';
 import { toNumber } from '../syntax/objects';
-import { Parser } from '../syntax/parser';
 import type { CrossReferenceSection } from './cross-reference';
 import type { PdfFile } from './pdf-file';
 import { rebuildRevision } from './rebuild-revision';
@@ -31,9 +31,9 @@ export function readStartOffset(file: PdfFile, end: number): number | null {
 }
 
 export function readOffsetAfterKeyword(file: PdfFile, keywordOffset: number, end: number): number {
-  const parser = new Parser(file.bytes.subarray(0, end), keywordOffset, file.budget);
-  parser.readKeyword('startxref');
-  const offset = parser.readInteger();
+  const lexer = new Lexer(file.bytes.subarray(0, end), keywordOffset, file.budget);
+  lexer.readKeyword('startxref');
+  const offset = lexer.readInteger();
   if (offset === null) throw createPdfError(`PDF startxref at ${keywordOffset} has no offset`);
   return file.headerOffset + offset;
 }

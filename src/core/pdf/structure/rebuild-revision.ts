@@ -1,5 +1,4 @@
 import { readOrNull } from '../../asn1/read-or-null';
-
 import {
   type IndirectObject,
   type PdfDictionary,
@@ -88,16 +87,14 @@ export function scanObjects(file: PdfFile, start: number, end: number): ScanResu
       continue;
     }
     result.objects.push(object);
+    const { reference, value } = object;
+    if (hasStreamType(object, 'XRef')) {
+      const trailer = toDictionary(parser.readObjectBody(reference, { isEncrypted: false }));
+      if (trailer) result.trailers.push(trailer);
+    }
     parser.offset = object.end;
-    if (object.value instanceof PdfStream) {
-      const { dictionary } = object.value;
-      parser.offset += measureStreamData(
-        bytes,
-        object.value,
-        dictionary.get('Length'),
-        file.budget,
-      );
-      if (hasStreamType(object, 'XRef')) result.trailers.push(dictionary);
+    if (value instanceof PdfStream) {
+      parser.offset += measureStreamData(bytes, value, value.dictionary.get('Length'), file.budget);
     }
   }
   return result;

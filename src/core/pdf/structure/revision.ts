@@ -10,7 +10,7 @@ import {
   toArray,
   toDictionary,
 } from '../syntax/objects';
-import { decodeStreamData, isStreamLength, measureStreamData } from '../syntax/streams';
+import { decodeStreamData, findStatedEnd, measureStreamData } from '../syntax/streams';
 import { decodeString, decodeText } from '../syntax/strings';
 import type { CrossReferenceEntry, CrossReferenceSection } from './cross-reference';
 import { createDecryptor, type Decryptor } from './decryption';
@@ -130,8 +130,9 @@ export class Revision {
     return measureStreamData(this.bytes, stream, length, this.file.budget);
   }
 
-  hasCorrectLength({ dictionary, dataStart }: PdfStream): boolean {
-    return isStreamLength(this.bytes, dataStart, this.getValue(dictionary, 'Length'));
+  /** Returns the offset after `endstream`, or null when `/Length` is wrong. */
+  getStatedEnd(stream: PdfStream): number | null {
+    return findStatedEnd(this.bytes, stream, this.getValue(stream.dictionary, 'Length'));
   }
 
   decryptStream(stream: PdfStream): Uint8Array {

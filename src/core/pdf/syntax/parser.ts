@@ -1,93 +1,36 @@
+import { latin1toString } from '@exodus/bytes/single-byte.js';
+
 import { MAX_STRUCTURE_DEPTH } from '../../limits';
-import { type Budget, createPdfError, STEPS_PER_PARSED_VALUE } from '../budget';
-import { CHARACTER_CLASSES, hasTextAt, REGULAR, WHITESPACE } from './bytes';
+import { createPdfError, STEPS_PER_PARSED_VALUE } from '../budget';
+import { END_OF_DATA, Lexer, MAX_RUN_LENGTH } from './lexer';
 import { decodeNameEscapes } from './names';
 import { type PdfDictionary, PdfReference, PdfStream, PdfString, type PdfValue } from './objects';
 
-const LINE_FEED = 0x0a;
-const CARRIAGE_RETURN = 0x0d;
-const SPACE = 0x20;
-const PERCENT = 0x25;
 const LEFT_PARENTHESIS = 0x28;
 const RIGHT_PARENTHESIS = 0x29;
 const SOLIDUS = 0x2f;
-const ZERO = 0x30;
-const NINE = 0x39;
 const LESS_THAN = 0x3c;
 const GREATER_THAN = 0x3e;
 const LETTER_R = 0x52;
 const LEFT_BRACKET = 0x5b;
 const BACKSLASH = 0x5c;
 const RIGHT_BRACKET = 0x5d;
-const IS_REGULAR = CHARACTER_CLASSES.map((characterClass) => Number(characterClass === REGULAR));
-const END_OF_DATA = -1;
-const MAX_TOKEN_LENGTH = 4096;
-/** A shorter run of bytes is included in the fixed cost of a value. */
-const UNCOUNTED_RUN_LENGTH = 32;
-const MAX_RUN_LENGTH = 2 ** 21;
-const RUN_BYTES_PER_STEP = 2;
 const STEPS_PER_DICTIONARY = 20;
+const WINDOW_SIZE = 256;
+/**
+ * A key with a name, an integer or a reference, without escapes or comments. The delimiter after it
+ * shows that the value is complete, also at the end of the window.
+ */
+const SIMPLE_ENTRY_PATTERN = /[ \n\r]*\/(\w+)(?: ?\/(\w+)| (\d{1,9})( 0 R)?)(?=[ \n\r]*[/>])/y;
 
 /** Parses objects from `offset`. Like a viewer, it continues past tokens that do not belong. */
-export class Parser {
+export class Parser extends Lexer {
   isAmbiguous = false;
   /** Every reference that was parsed. */
   readonly references: PdfReference[] = [];
+  private windowText = '';
+  private windowStart = 0;
   private owner: PdfReference | null = null;
-
-  constructor(
-    private readonly bytes: Uint8Array,
-    public offset: number,
-    private readonly budget: Budget,
-  ) {}
-
-  /** Skips whitespace and comments, and returns the next byte without consuming it. */
-  peekByte(): number {
-    const { bytes } = this;
-    let { offset } = this;
-    let byte = bytes[offset];
-    if (byte === SPACE) byte = bytes[++offset];
-    if (byte !== undefined && byte > PERCENT) {
-      this.offset = offset;
-      return byte;
-    }
-    let isInComment = false;
-    for (; byte !== undefined && offset - this.offset <= MAX_RUN_LENGTH; byte = bytes[++offset]) {
-      if (isInComment) isInComment = byte !== LINE_FEED && byte !== CARRIAGE_RETURN;
-      else if (byte === PERCENT) isInComment = true;
-      else if (CHARACTER_CLASSES[byte] !== WHITESPACE) break;
-    }
-    if (offset > this.offset + UNCOUNTED_RUN_LENGTH) this.countRun(offset);
-    this.offset = offset;
-    return byte ?? END_OF_DATA;
-  }
-
-  /** Consumes `keyword` if it is next. */
-  readKeyword(keyword: string): boolean {
-    this.peekByte();
-    if (!hasTextAt(this.bytes, keyword, this.offset)) return false;
-    this.offset += keyword.length;
-    return true;
-  }
-
-  /** Consumes an unsigned integer if one is next. */
-  readInteger(): number | null {
-    const { bytes } = this;
-    let byte = this.peekByte();
-    if (byte < ZERO || byte > NINE) return null;
-    let { offset } = this;
-    let value = 0;
-    for (
-      const limit = offset + MAX_TOKEN_LENGTH;
-      byte >= ZERO && byte <= NINE && offset < limit;
-      byte = bytes[++offset] ?? END_OF_DATA
-    ) {
-      value = value * 10 + byte - ZERO;
-    }
-    if (offset > this.offset + UNCOUNTED_RUN_LENGTH) this.countRun(offset);
-    this.offset = offset;
-    return value;
-  }
 
   /** Consumes `N G obj`. After a mismatch, `offset` is past the integers that were read. */
   readObjectHeader(): PdfReference | null {
@@ -103,9 +46,7 @@ export class Parser {
     if (this.readKeyword('endobj')) return null;
     const value = this.readValue();
     if (!(value instanceof Map) || !this.readKeyword('stream')) return value;
-    while (this.bytes[this.offset] === SPACE) this.offset++;
-    if (this.bytes[this.offset] === CARRIAGE_RETURN) this.offset++;
-    if (this.bytes[this.offset] === LINE_FEED) this.offset++;
+    this.skipLineEnd();
     return new PdfStream(value, this.offset, reference);
   }
 
@@ -116,37 +57,12 @@ export class Parser {
     this.budget.countSteps(STEPS_PER_PARSED_VALUE);
     const byte = this.peekByte();
     if (byte === SOLIDUS) return this.readName();
-    if (byte >= ZERO && byte <= NINE) return this.readNumberOrReference();
     if (byte === LEFT_BRACKET) return this.readArray(depth);
     if (byte === LEFT_PARENTHESIS) return this.readLiteralString();
     if (byte === END_OF_DATA) throw createPdfError(`PDF object is truncated at ${this.offset}`);
-    if (byte !== LESS_THAN) return this.readOtherValue();
+    if (byte !== LESS_THAN) return this.readUndelimitedValue();
     const isDictionary = this.bytes[this.offset + 1] === LESS_THAN;
     return isDictionary ? this.readDictionary(depth) : this.readHexadecimalString();
-  }
-
-  /** Accounts for a loop over the bytes from `offset` to `end`. */
-  private countRun(end: number): void {
-    this.budget.countSteps((end - this.offset) / RUN_BYTES_PER_STEP);
-    if (end - this.offset > MAX_RUN_LENGTH)
-      throw createPdfError(
-        `PDF whitespace or string at ${this.offset} exceeds ${MAX_RUN_LENGTH} bytes`,
-      );
-  }
-
-  private readToken(): string {
-    const { bytes } = this;
-    const limit = this.offset + MAX_TOKEN_LENGTH;
-    let { offset } = this;
-    let token = '';
-    for (let byte = bytes[offset] ?? 0; IS_REGULAR[byte];) {
-      if (offset === limit) throw createPdfError(`PDF token at ${this.offset} is too long`);
-      token += String.fromCharCode(byte);
-      byte = bytes[++offset] ?? 0;
-    }
-    if (token.length > UNCOUNTED_RUN_LENGTH) this.budget.countSteps(token.length);
-    this.offset = offset;
-    return token;
   }
 
   private readName(): string {
@@ -154,26 +70,25 @@ export class Parser {
     return decodeNameEscapes(this.readToken());
   }
 
-  private readNumberOrReference(): PdfValue {
+  /** Reads a number, a reference or a keyword. */
+  private readUndelimitedValue(): PdfValue {
     const start = this.offset;
-    const number = this.readInteger() ?? 0;
+    const number = this.readInteger();
     const end = this.offset;
-    if (IS_REGULAR[this.bytes[end] ?? 0]) {
+    if (number === null || !this.isAtTokenEnd()) {
       this.offset = start;
-      return this.readOtherValue();
+      return this.readRealOrKeyword();
     }
     const generation = this.readInteger();
     if (generation !== null && this.peekByte() === LETTER_R) {
       this.offset++;
-      const reference = new PdfReference(number, generation);
-      this.references.push(reference);
-      return reference;
+      return this.addReference(number, generation);
     }
     this.offset = end;
     return number;
   }
 
-  private readOtherValue(): PdfValue {
+  private readRealOrKeyword(): PdfValue {
     const token = this.readToken();
     if (token === 'null') return null;
     if (token === 'true' || token === 'false') return token === 'true';
@@ -197,7 +112,9 @@ export class Parser {
     this.budget.countSteps(STEPS_PER_DICTIONARY);
     const dictionary: PdfDictionary = new Map();
     this.offset += 2;
-    while (this.peekByte() !== GREATER_THAN) {
+    for (;;) {
+      this.readSimpleEntries(dictionary);
+      if (this.peekByte() === GREATER_THAN) break;
       const key = this.readValue(depth + 1);
       if (typeof key !== 'string' || this.peekByte() === GREATER_THAN) {
         this.isAmbiguous = true;
@@ -210,6 +127,36 @@ export class Parser {
     if (this.bytes[++this.offset] === GREATER_THAN) this.offset++;
     else this.isAmbiguous = true;
     return dictionary;
+  }
+
+  /** Adds the simple entries that are next. One match is several times faster than a loop over bytes. */
+  private readSimpleEntries(dictionary: PdfDictionary): void {
+    if (
+      this.offset < this.windowStart ||
+      this.offset >= this.windowStart + this.windowText.length
+    ) {
+      this.windowStart = this.offset;
+      this.windowText = latin1toString(this.bytes.subarray(this.offset, this.offset + WINDOW_SIZE));
+    }
+    const { windowText, windowStart } = this;
+    const sizeBefore = dictionary.size;
+    SIMPLE_ENTRY_PATTERN.lastIndex = this.offset - windowStart;
+    for (let match; (match = SIMPLE_ENTRY_PATTERN.exec(windowText));) {
+      const { 1: key = '', 2: name, 3: digits, 4: referenceSuffix } = match;
+      if (dictionary.has(key)) break;
+      dictionary.set(
+        key,
+        name ?? (referenceSuffix ? this.addReference(Number(digits), 0) : Number(digits)),
+      );
+      this.offset = windowStart + SIMPLE_ENTRY_PATTERN.lastIndex;
+    }
+    this.budget.countSteps((dictionary.size - sizeBefore) * STEPS_PER_PARSED_VALUE);
+  }
+
+  private addReference(objectNumber: number, generation: number): PdfReference {
+    const reference = new PdfReference(objectNumber, generation);
+    this.references.push(reference);
+    return reference;
   }
 
   private readHexadecimalString(): PdfString {

@@ -11,31 +11,34 @@ import {
   toNumber,
 } from './objects';
 
+const END_KEYWORD = 'endstream';
 const ZLIB_HEADER_SIZE = 2;
 /** Deflate expands at most 1,032 times, so one slice cannot exceed the budget by much. */
 const INFLATE_SLICE_SIZE = 16_384;
 const FIRST_PNG_PREDICTOR = 10;
 const PngFilter = { Sub: 1, Up: 2, Average: 3, Paeth: 4 } as const;
 
-/** Whether `endstream` follows `length` bytes of data. */
-export function isStreamLength(
+/** Returns the offset after the `endstream` that follows `length` bytes of data; null without one. */
+export function findStatedEnd(
   bytes: Uint8Array,
-  dataStart: number,
+  { dataStart }: PdfStream,
   length: PdfValue | undefined,
-): length is number {
-  if (typeof length !== 'number' || length < 0) return false;
-  return hasTextAt(bytes, 'endstream', skipPadding(bytes, dataStart + length));
+): number | null {
+  if (typeof length !== 'number' || length < 0) return null;
+  const keywordOffset = skipPadding(bytes, dataStart + length);
+  return hasTextAt(bytes, END_KEYWORD, keywordOffset) ? keywordOffset + END_KEYWORD.length : null;
 }
 
 /** Returns the size of the stored data. When `length` is wrong, viewers read up to `endstream`. */
 export function measureStreamData(
   bytes: Uint8Array,
-  { dataStart }: PdfStream,
+  stream: PdfStream,
   length: PdfValue | undefined,
   budget: Budget,
 ): number {
-  if (isStreamLength(bytes, dataStart, length)) return length;
-  const keywordOffset = findText(bytes, 'endstream', dataStart);
+  if (typeof length === 'number' && findStatedEnd(bytes, stream, length) !== null) return length;
+  const { dataStart } = stream;
+  const keywordOffset = findText(bytes, END_KEYWORD, dataStart);
   const size = (keywordOffset < 0 ? bytes.length : keywordOffset) - dataStart;
   budget.countScannedBytes(size);
   return size;
