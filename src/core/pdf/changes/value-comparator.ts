@@ -137,7 +137,9 @@ export class ValueComparator {
       if (!(later instanceof PdfStream) || !this.isDataEqual(earlier, later)) return false;
       budget.countSteps(1 + earlier.dictionary.size + later.dictionary.size);
       for (const key of listKeys(earlier.dictionary, later.dictionary)) {
-        if (key !== 'Length') addPair(earlier.dictionary.get(key), later.dictionary.get(key), key);
+        // A stream that is written again can correct its length; an update must not break it.
+        if (key === 'Length' && earlier !== later) continue;
+        addPair(earlier.dictionary.get(key), later.dictionary.get(key), key);
       }
     }
     return true;
