@@ -240,10 +240,10 @@ describe('shadow documents', () => {
       { 20: null },
     ],
     [
-'a stream length that is freed',
-{ [Content]: '<< /Length 20 0 R >>\nstream\nq Qendstream', 20: '3' },
-{ 20: null },
-],
+      'a stream length that is freed',
+      { [Content]: '<< /Length 20 0 R >>\nstream\nq Qendstream', 20: '3' },
+      { 20: null },
+    ],
     ['a font that is replaced', {}, { [Font]: OTHER_FONT }],
     [
       'a signed but unused page tree that is switched in',

@@ -4,6 +4,7 @@ import { Lexer } from '../syntax/lexer';
 import { type PdfDictionary, PdfStream, toArray, toDictionary, toNumber } from '../syntax/objects';
 import { Parser } from '../syntax/parser';
 import { decodeStreamData, measureStreamData } from '../syntax/streams';
+import { EntryIndex, type Subsection } from './entry-index';
 
 export type CrossReferenceEntry =
   | { type: 'free' }
@@ -66,47 +67,56 @@ function readTableSection(
   parser: Parser,
 ): CrossReferenceSection {
   const { bytes, budget } = source;
-
-  const entryOffsets = new Map<number, number>();
-  const entries = new Map<number, CrossReferenceEntry>();
-  let hasDuplicates = false;
-  while (!parser.readKeyword('trailer')) {
-    const firstNumber = parser.readInteger();
-    const count = parser.readInteger();
-    if (firstNumber === null || count === null) throw createSectionError(offset);
-    budget.countSteps((count + 1) * STEPS_PER_PARSED_VALUE);
-    parser.peekByte();
-    const lastTypeOffset = parser.offset + (count - 1) * TABLE_ENTRY_SIZE + TABLE_ENTRY_TYPE_OFFSET;
-    const hasFixedWidth =
-      hasTextAt(bytes, ' n', lastTypeOffset - 1) || hasTextAt(bytes, ' f', lastTypeOffset - 1);
-    const expectedSize = entryOffsets.size + count;
-    for (let index = 0; index < count; index++) {
-      if (!hasFixedWidth) parser.peekByte();
-      entryOffsets.set(firstNumber + index, parser.offset);
-      if (hasFixedWidth && index < count - 1) parser.offset += TABLE_ENTRY_SIZE;
-      else readTableEntry(source, parser);
-    }
-    hasDuplicates ||= entryOffsets.size < expectedSize;
-  }
+  const subsections: Subsection[][] = [];
+  while (!parser.readKeyword('trailer')) subsections.push(readTableSubsection(source, parser));
   const trailer = toDictionary(parser.readValue());
   if (!trailer) throw createSectionError(offset);
+
+  const index = new EntryIndex(subsections.flat(), TABLE_ENTRY_SIZE);
+  const entries = new Map<number, CrossReferenceEntry>();
   return {
     offset,
     end: parser.offset,
     trailer,
-    isAmbiguous: hasDuplicates || parser.isAmbiguous,
-    listObjectNumbers: () => [...entryOffsets.keys()],
+    isAmbiguous: index.hasDuplicates || parser.isAmbiguous,
+    listObjectNumbers: () => index.listObjectNumbers(),
     getEntry(objectNumber) {
-      const entryOffset = entryOffsets.get(objectNumber);
-      if (entryOffset === undefined || entries.has(objectNumber)) return entries.get(objectNumber);
+      const knownEntry = entries.get(objectNumber);
+      const entryOffset = knownEntry ? null : index.findOffset(objectNumber);
+      if (entryOffset === null) return knownEntry;
       // An entry that was located by its width must start a line.
-      if (CHARACTER_CLASSES[bytes[entryOffset - 1] ?? 0] !== WHITESPACE)
+      if (CHARACTER_CLASSES[bytes[entryOffset - 1] ?? 0] !== WHITESPACE) {
         throw createSectionError(entryOffset);
+      }
       const entry = readTableEntry(source, new Lexer(bytes, entryOffset, budget));
       entries.set(objectNumber, entry);
       return entry;
     },
   };
+}
+
+/** Entries that do not have the standard size become a subsection each. */
+function readTableSubsection(source: SectionSource, lexer: Lexer): Subsection[] {
+  const firstNumber = lexer.readInteger();
+  const count = lexer.readInteger();
+  if (firstNumber === null || count === null) throw createSectionError(lexer.offset);
+  source.budget.countSteps((count + 1) * STEPS_PER_PARSED_VALUE);
+  lexer.peekByte();
+  const { offset } = lexer;
+  const lastEntryOffset = offset + (count - 1) * TABLE_ENTRY_SIZE;
+  const hasType = (type: string): boolean =>
+    hasTextAt(source.bytes, ` ${type}`, lastEntryOffset + TABLE_ENTRY_TYPE_OFFSET - 1);
+  if (count > 0 && (hasType('n') || hasType('f'))) {
+    lexer.offset = lastEntryOffset;
+    readTableEntry(source, lexer);
+    return [{ firstNumber, count, offset }];
+  }
+  return Array.from({ length: count }, (_, index) => {
+    lexer.peekByte();
+    const subsection = { firstNumber: firstNumber + index, count: 1, offset: lexer.offset };
+    readTableEntry(source, lexer);
+    return subsection;
+  });
 }
 
 function readTableEntry({ headerOffset }: SectionSource, lexer: Lexer): CrossReferenceEntry {
@@ -135,35 +145,37 @@ function readStreamSection(source: SectionSource, offset: number): CrossReferenc
 
   const widths = readIntegers('W');
   const [typeWidth = 0, secondWidth = 0, thirdWidth = 0] = widths;
-  if (widths.length !== 3 || Math.max(...widths) > MAX_FIELD_WIDTH) {
+  const rowSize = typeWidth + secondWidth + thirdWidth;
+  if (widths.length !== 3 || rowSize === 0 || Math.max(...widths) > MAX_FIELD_WIDTH) {
     throw createSectionError(offset);
   }
   const end = stream.dataStart + measureStreamData(bytes, stream, trailer.get('Length'), budget);
   const data = decodeStreamData(bytes.subarray(stream.dataStart, end), trailer, budget);
 
   const ranges = trailer.has('Index') ? readIntegers('Index') : [0, toNumber(trailer.get('Size'))];
-  const rowSize = typeWidth + secondWidth + thirdWidth;
-  const rowOffsets = new Map<number, number>();
+  const subsections: Subsection[] = [];
   let dataOffset = 0;
   for (let range = 0; range < ranges.length; range += 2) {
-    const firstNumber = ranges[range] ?? 0;
-    const count = Math.max(0, ranges[range + 1] ?? 0);
-    budget.countSteps(count * STEPS_PER_PARSED_VALUE);
-    for (let index = 0; index < count && dataOffset + rowSize <= data.length; index++) {
-      rowOffsets.set(firstNumber + index, dataOffset);
-      dataOffset += rowSize;
-    }
+    const statedCount = Math.max(0, ranges[range + 1] ?? 0);
+    budget.countSteps(statedCount * STEPS_PER_PARSED_VALUE);
+    const count = Math.min(
+      Math.ceil(statedCount),
+      Math.floor((data.length - dataOffset) / rowSize),
+    );
+    subsections.push({ firstNumber: ranges[range] ?? 0, count, offset: dataOffset });
+    dataOffset += count * rowSize;
   }
+  const entryIndex = new EntryIndex(subsections, rowSize);
 
   return {
     offset,
     end,
     trailer,
-    isAmbiguous: rowOffsets.size * rowSize < dataOffset || parser.isAmbiguous,
-    listObjectNumbers: () => [...rowOffsets.keys()],
+    isAmbiguous: entryIndex.hasDuplicates || parser.isAmbiguous,
+    listObjectNumbers: () => entryIndex.listObjectNumbers(),
     getEntry(objectNumber) {
-      const rowOffset = rowOffsets.get(objectNumber);
-      if (rowOffset === undefined) return undefined;
+      const rowOffset = entryIndex.findOffset(objectNumber);
+      if (rowOffset === null) return undefined;
       const type = typeWidth === 0 ? 1 : readField(data, rowOffset, typeWidth);
       const second = readField(data, rowOffset + typeWidth, secondWidth);
       if (type === 1) return createDirectEntry(second, headerOffset);

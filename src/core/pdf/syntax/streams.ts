@@ -95,17 +95,21 @@ function reversePredictor(data: Uint8Array, parameters: PdfDictionary | null): U
   const output = new Uint8Array(Math.floor(data.length / (columnCount + 1)) * columnCount);
   for (let source = 0, target = 0; target < output.length;) {
     const filterType = data[source++];
-    for (let column = 0; column < columnCount; column++, target++) {
-      const above = target < columnCount ? 0 : (output[target - columnCount] ?? 0);
-      const prediction =
-        filterType === PngFilter.Up
-          ? above
-          : predictByte(
-              filterType,
-              column > 0 ? (output[target - 1] ?? 0) : 0,
-              above,
-              column > 0 ? (output[target - columnCount - 1] ?? 0) : 0,
-            );
+    const rowStart = target;
+    const rowEnd = rowStart + columnCount;
+    // Cross-reference streams use Up for every row, so it has a loop of its own.
+    if (filterType === PngFilter.Up && rowStart > 0) {
+      for (; target < rowEnd; target++)
+        output[target] = (data[source++] ?? 0) + (output[target - columnCount] ?? 0);
+    }
+    for (; target < rowEnd; target++) {
+      const hasLeft = target > rowStart;
+      const prediction = predictByte(
+        filterType,
+        hasLeft ? (output[target - 1] ?? 0) : 0,
+        output[target - columnCount] ?? 0,
+        hasLeft ? (output[target - columnCount - 1] ?? 0) : 0,
+      );
       output[target] = (data[source++] ?? 0) + prediction;
     }
   }
@@ -119,6 +123,7 @@ function predictByte(
   aboveLeft: number,
 ): number {
   if (filterType === PngFilter.Sub) return left;
+  if (filterType === PngFilter.Up) return above;
   if (filterType === PngFilter.Average) return (left + above) >> 1;
   if (filterType !== PngFilter.Paeth) return 0;
   const getDistance = (value: number): number => Math.abs(left + above - aboveLeft - value);
