@@ -1,13 +1,13 @@
-import { useIsFocused } from 'expo-router';
-import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useColors } from '@/theme/colors';
 import { GUTTER } from '@/theme/layout';
 
 import { Button } from './button';
+import { DialogModal } from './dialog-modal';
 import { IconTile } from './icon-tile';
 import { StatusMessage } from './status-message';
 
@@ -19,7 +19,7 @@ interface ConfirmDialogProps {
   onCancel(): void;
 }
 
-/** Asks before a deletion. It is shown for as long as it is rendered. */
+/** Asks before a deletion. */
 export function ConfirmDialog({
   title,
   description,
@@ -30,23 +30,8 @@ export function ConfirmDialog({
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const isScreenFocused = useIsFocused();
-
-  // An incoming file opens another screen, and the question must not stay on top of it.
-  const cancel = useEffectEvent(onCancel);
-  useEffect(() => {
-    if (!isScreenFocused) cancel();
-  }, [isScreenFocused]);
-
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onCancel}
-    >
+    <DialogModal onCancel={onCancel}>
       <View
         style={[
           styles.scrim,
@@ -67,7 +52,7 @@ export function ConfirmDialog({
           <Button label={t('cancel')} variant="plain" onPress={onCancel} />
         </View>
       </View>
-    </Modal>
+    </DialogModal>
   );
 }
 

@@ -3,6 +3,9 @@ import { View } from 'react-native';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
 
 import { lightColors, useColors } from '@/theme/colors';
+import { useLayoutTraits } from '@/theme/layout';
+
+const COMPACT_SCALE = 0.65;
 
 // The envelope is the brand mark, so it keeps its colours in both schemes.
 const PAPER_COLOR = lightColors.surface;
@@ -21,9 +24,10 @@ export function EnvelopeIllustration({
   hasCheckmark = true,
 }: EnvelopeIllustrationProps): ReactElement {
   const colors = useColors();
+  const drawnSize = useLayoutTraits().isCompact ? size * COMPACT_SCALE : size;
   return (
     <View aria-hidden>
-      <Svg width={size} height={size} viewBox="0 0 180 180">
+      <Svg width={drawnSize} height={drawnSize} viewBox="0 0 180 180">
         <Circle cx={90} cy={90} r={90} fill={colors.accentSurface} />
         <Rect x={22} y={66} width={136} height={80} rx={12} fill={ENVELOPE_BACK_COLOR} />
         <Rect x={39} y={22} width={102} height={108} rx={9} fill={PAPER_COLOR} />

@@ -19,8 +19,14 @@ export function StatusMessage({
 }: PropsWithChildren<StatusMessageProps>): ReactElement {
   return (
     <View style={styles.container}>
-      <View style={styles.graphic}>{graphic}</View>
-      <AppText role="heading" variant="heading" isCentered style={styles.text}>
+      {graphic && <View style={styles.graphic}>{graphic}</View>}
+      <AppText
+        role="heading"
+        variant="heading"
+        maxFontSizeMultiplier={1.5}
+        isCentered
+        style={styles.text}
+      >
         {title}
       </AppText>
       {description !== undefined && (

@@ -1,10 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, TextInput, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, TextInput, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText, MAX_FONT_SCALE } from '@/components/app-text';
 import { Button } from '@/components/button';
+import { DialogModal } from '@/components/dialog-modal';
 import { IconButton } from '@/components/icon-button';
 import { Notice } from '@/components/notice';
 import { useColors } from '@/theme/colors';
@@ -38,14 +39,7 @@ export function PasswordDialog({
   }
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onCancel}
-    >
+    <DialogModal onCancel={onCancel}>
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.scrim, { backgroundColor: colors.scrim, paddingTop: insets.top }]}
@@ -106,7 +100,7 @@ export function PasswordDialog({
           </View>
         </ScrollView>
       </KeyboardAvoidingView>
-    </Modal>
+    </DialogModal>
   );
 }
 

@@ -17,6 +17,9 @@ import { DeleteAction } from './delete-action';
 import type { HistorySection } from './history-items';
 import { useRowTexts } from './use-row-texts';
 
+/** Enough for the longest supplier name that FatturaPA allows, with its total. */
+const MAX_SUMMARY_LINE_COUNT = 7;
+
 interface HistoryRowProps {
   entry: HistoryEntry;
   section: HistorySection;
@@ -78,7 +81,11 @@ export const HistoryRow = memo(function HistoryRow({
         <View style={styles.texts}>
           <View style={styles.line}>
             <View style={styles.mainText}>
-              <FileName name={source.fileName} variant="bodyStrong" />
+              {hasLargeText ? (
+                <AppText variant="bodyStrong">{source.fileName}</AppText>
+              ) : (
+                <FileName name={source.fileName} variant="bodyStrong" />
+              )}
             </View>
             {!hasLargeText && <OpenedTime text={openedTime} />}
           </View>
@@ -86,7 +93,7 @@ export const HistoryRow = memo(function HistoryRow({
             <AppText
               variant="label"
               color="textSecondary"
-              numberOfLines={hasLargeText ? undefined : 2}
+              numberOfLines={MAX_SUMMARY_LINE_COUNT}
               style={!hasLargeText && styles.mainText}
             >
               {summary}

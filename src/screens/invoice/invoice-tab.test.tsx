@@ -175,9 +175,10 @@ describe('kinds of document', () => {
 
   it('renders only a window of the lines of a long invoice', async () => {
     await openInvoiceTab(buildLongInvoice(1000));
-    const firstLine = screen.getByText(/, lotto 1$/);
-    await fireEvent(firstLine, 'contentSizeChange', 390, 2000);
-    await fireEvent.scroll(firstLine, {
+    let list = screen.getByText(/, lotto 1$/);
+    while (list.type !== 'RCTScrollView') list = list.parent;
+    await fireEvent(list, 'contentSizeChange', 390, 2000);
+    await fireEvent.scroll(list, {
       nativeEvent: {
         contentOffset: { x: 0, y: 1200 },
         contentSize: { width: 390, height: 2000 },
