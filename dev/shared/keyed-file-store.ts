@@ -26,7 +26,7 @@ export function createKeyedFileStore({
   async function readBytes(path: string): Promise<Uint8Array> {
     const bytes = await storage.get(path);
     if (!bytes) throw new Error(`No file has path ${path}`);
-    return bytes;
+    return new Uint8Array(bytes);
   }
 
   async function listDescendants(path: string): Promise<string[]> {

@@ -20,7 +20,11 @@ export async function inspectFile(
   let startTime = performance.now();
   try {
     checkFileSize((await stat(filePath)).size);
-    const file = { bytes: await readFile(filePath), fileName: path.basename(filePath) };
+    const file = {
+      bytes: await readFile(filePath),
+      fileName: path.basename(filePath),
+      canOverwrite: true,
+    };
     startTime = performance.now();
     const document = await inspectDocument(file, context);
     const durationMs = performance.now() - startTime;

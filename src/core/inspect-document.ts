@@ -17,6 +17,8 @@ import { verifyXadesSignatures } from './xml/verify-xades';
 export interface InputFile {
   bytes: Uint8Array;
   fileName: string;
+  /** Set by a caller that has no further use for `bytes`. It saves a copy of chunked content. */
+  canOverwrite?: boolean;
 }
 
 export interface InspectedDocument {
@@ -64,16 +66,15 @@ function isUnreadableContent(error: unknown): boolean {
   return error instanceof InspectionError && error.exceededLimit === null;
 }
 
-/**
- * Opens a file and verifies every signature in it. Throws `InspectionError` to refuse the file.
- * `file.bytes` is never changed.
- */
+/** Opens a file and verifies every signature in it. Throws `InspectionError` to refuse the file. */
 export async function inspectDocument(
   file: InputFile,
   context: VerificationContext,
 ): Promise<InspectedDocument> {
   checkFileSize(file.bytes.length);
-  const envelopes = await openEnvelopes(file.bytes, context);
+  const envelopes = await openEnvelopes(file.bytes, context, {
+    canOverwrite: file.canOverwrite ?? false,
+  });
   const { content, envelopeCount, hashCache } = envelopes;
   const envelopeType = envelopeCount > 0 ? 'cades' : getBareEnvelopeType(file);
   const innerMime = detectContentType(content, file.fileName);

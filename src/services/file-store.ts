@@ -23,6 +23,7 @@ export interface FileStore {
   releaseIncomingFile(file: IncomingFile): Promise<void>;
   /** Removes every picker, inbox and share extension copy. */
   removeIncomingCopies(): Promise<void>;
+  /** Resolves with a new array, which the caller may change. */
   readBytes(path: string): Promise<Uint8Array>;
   /** Resolves with null when `path` does not exist. */
   readText(path: string): Promise<string | null>;

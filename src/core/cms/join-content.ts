@@ -4,7 +4,7 @@ import type { TaskContext } from '../context';
 const CHUNKS_PER_YIELD = 8192;
 
 export interface JoinOptions {
-  /** Joins the chunks where they are, so that nested envelopes need one copy between them. */
+  /** Joins the chunks where they are, rather than in a copy of `bytes`. */
   canOverwrite: boolean;
 }
 
@@ -16,15 +16,13 @@ export async function joinContent(
   { yieldControl }: TaskContext,
 ): Promise<Uint8Array> {
   const firstStart = starts[0] ?? 0;
-  const view = bytes.subarray(firstStart, firstStart + totalLength);
-  if (starts.length <= 1) return view;
-
-  const content = canOverwrite ? view : new Uint8Array(totalLength);
-  for (let index = 0, length = 0; index < starts.length; index++) {
-    const chunk = bytes.subarray(starts[index], ends[index]);
-    content.set(chunk, length);
-    length += chunk.length;
-    if ((index + 1) % CHUNKS_PER_YIELD === 0) await yieldControl?.();
+  const joinedBytes = canOverwrite || starts.length <= 1 ? bytes : new Uint8Array(bytes);
+  for (let index = 1, offset = ends[0] ?? 0; index < starts.length; index++) {
+    const start = starts[index] ?? 0;
+    const end = ends[index] ?? 0;
+    joinedBytes.copyWithin(offset, start, end);
+    offset += end - start;
+    if (index % CHUNKS_PER_YIELD === 0) await yieldControl?.();
   }
-  return content;
+  return joinedBytes.subarray(firstStart, firstStart + totalLength);
 }

@@ -50,6 +50,14 @@ test.each(FORMS)('opens %s at the outer and the inner level', async (_, wrap) =>
   ]);
 });
 
+test('joins chunks inside the input when it can be overwritten', async () => {
+  const bytes = nest(2, { chunkSize: 100 });
+  const expected = await open(bytes);
+  const opened = await openEnvelopes(bytes, createVerificationContext(), { canOverwrite: true });
+  expect(opened.content.buffer).toBe(bytes.buffer);
+  expect(opened.content).toEqual(expected.content);
+});
+
 test('leaves the input unchanged when it joins chunks inside a DER envelope', async () => {
   const bytes = signCms(nest(2, { chunkSize: 100 }));
   const original = bytes.slice();

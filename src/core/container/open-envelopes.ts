@@ -1,5 +1,5 @@
 import { ContentType } from '../cms/identifiers';
-import { joinContent } from '../cms/join-content';
+import { joinContent, type JoinOptions } from '../cms/join-content';
 import { parseSignedData } from '../cms/signed-data';
 import { verifySigners } from '../cms/verify-signers';
 import type { VerificationContext } from '../context';
@@ -23,7 +23,7 @@ export interface OpenedEnvelopes {
 /** Opens one more level. Null when `outer.content` is not an envelope around a document. */
 async function openEnvelope(
   outer: OpenedEnvelopes,
-  fileBytes: Uint8Array,
+  protectedBuffer: ArrayBufferLike | null,
   context: VerificationContext,
 ): Promise<OpenedEnvelopes | null> {
   const bytes = await decodeEnvelope(outer.content, context);
@@ -39,7 +39,7 @@ async function openEnvelope(
   if (!signedData.contentChunks) {
     throw new InspectionError('detached_signature', `Envelope at level ${level} has no content`);
   }
-  const canOverwrite = bytes.buffer !== fileBytes.buffer;
+  const canOverwrite = bytes.buffer !== protectedBuffer;
   const content = await joinContent(bytes, signedData.contentChunks, { canOverwrite }, context);
   const hashCache = createHashCache(content);
   const location = { type: 'envelope', level } as const;
@@ -62,11 +62,13 @@ function isExplainedByAlteration(error: unknown, outer: OpenedEnvelopes): boolea
   return isMalformed && isAltered;
 }
 
-/** Unwraps and verifies every CMS envelope around a document. Never changes `fileBytes`. */
+/** Unwraps and verifies every CMS envelope around a document. Changes `fileBytes` only if `canOverwrite`. */
 export async function openEnvelopes(
   fileBytes: Uint8Array,
   context: VerificationContext,
+  { canOverwrite }: JoinOptions = { canOverwrite: false },
 ): Promise<OpenedEnvelopes> {
+  const protectedBuffer = canOverwrite ? null : fileBytes.buffer;
   let opened: OpenedEnvelopes = {
     content: fileBytes,
     hashCache: createHashCache(fileBytes),
@@ -75,7 +77,7 @@ export async function openEnvelopes(
   };
   for (;;) {
     const outer = opened;
-    const inner = await openEnvelope(outer, fileBytes, context).catch((error: unknown) => {
+    const inner = await openEnvelope(outer, protectedBuffer, context).catch((error: unknown) => {
       if (isExplainedByAlteration(error, outer)) return null;
       throw error;
     });

@@ -21,6 +21,7 @@ interface VerifiedDocument {
 
 interface VerificationInput {
   source: DocumentSource;
+  /** Verification overwrites them. */
   bytes: Uint8Array;
   trustLists: readonly TrustList[];
   yieldControl(): Promise<void>;
@@ -31,7 +32,7 @@ export async function verifySource(
   { source, bytes, trustLists, yieldControl }: VerificationInput,
 ): Promise<VerifiedDocument> {
   const { inspection, content } = await inspectDocument(
-    { bytes, fileName: source.fileName },
+    { bytes, fileName: source.fileName, canOverwrite: true },
     { crypto: services.crypto, currentTime: services.getCurrentTime(), trustLists, yieldControl },
   );
   const verificationKey = createVerificationKey(trustLists);

@@ -51,6 +51,14 @@ describe('import', () => {
     expect(Buffer.from(device.sandbox.get(contentPath))).toEqual(CONTENT);
   });
 
+  test('keeps the source of a chunked envelope unchanged, and recognizes it again', async () => {
+    const file = { ...procura, bytes: signCms(CONTENT, { chunkSize: 4 }) };
+    const expectedSource = Buffer.from(file.bytes);
+    const { device, ids } = await launchWithFiles(file, file);
+    expect(ids[1]).toBe(ids[0]);
+    expect(Buffer.from(device.sandbox.get(getSourcePath(ids[0])))).toEqual(expectedSource);
+  });
+
   test('lists the newest document first', async () => {
     const { stores } = await launchWithFiles(procura, verbale);
     expect(getFileNames(stores)).toEqual(['verbale.txt.p7m', 'procura.txt.p7m']);

@@ -1,5 +1,4 @@
-import { areBytesEqual } from '@/core/bytes';
-import { computeDigest } from '@/core/crypto/compute-digest';
+import { computeSha256Hex } from '@/core/crypto/compute-digest';
 import { sanitizeText } from '@/core/text/sanitize-text';
 import type { TrustList } from '@/core/trust-list/schema';
 import type { IncomingFile } from '@/services/file-store';
@@ -48,7 +47,7 @@ export async function importSource(
     const verified = await verifySource(services, { source, bytes, trustLists, yieldControl });
 
     onProgress('saving', fileName);
-    const id = (await findDuplicateId(services, verified.document, bytes, entries)) ?? newId;
+    const id = (await findDuplicateId(services, verified.document, entries)) ?? newId;
     const document = { ...verified.document, source: { ...source, id } };
     await yieldControl();
     await writeContent(files, { ...verified, document }, await readDocument(files, id));
@@ -64,22 +63,24 @@ export async function importSource(
 /** Only a file with the same size and content can be the same file, so no other is hashed. */
 async function findDuplicateId(
   { files, crypto }: Services,
-  { inspection }: StoredDocument,
-  bytes: Uint8Array,
+  { source: newSource, inspection }: StoredDocument,
   entries: readonly HistoryEntry[],
 ): Promise<string | null> {
   const candidates = entries.filter(
     ({ source, innerSha256 }) =>
-      source.sourceSize === bytes.length && innerSha256 === inspection.innerSha256,
+      source.sourceSize === newSource.sourceSize && innerSha256 === inspection.innerSha256,
   );
   if (candidates.length === 0) return null;
+
   const context = { crypto, yieldControl: createYieldControl() };
-  const digest = await computeDigest('sha256', [bytes], context);
+  async function hashSource(id: string): Promise<string> {
+    return computeSha256Hex(await files.readBytes(getSourcePath(id)), context);
+  }
+
+  const newHash = await hashSource(newSource.id);
   for (const { source } of candidates) {
     // A stored copy that cannot be read is no duplicate: the new file replaces nothing.
-    const storedBytes = await files.readBytes(getSourcePath(source.id)).catch(() => null);
-    const storedDigest = storedBytes && (await computeDigest('sha256', [storedBytes], context));
-    if (storedDigest && areBytesEqual(digest, storedDigest)) return source.id;
+    if ((await hashSource(source.id).catch(() => null)) === newHash) return source.id;
   }
   return null;
 }
