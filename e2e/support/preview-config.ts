@@ -15,11 +15,14 @@ export function createPreviewConfig(options: { hasOfficialLists: boolean }): Pla
     outputDir: `${REPOSITORY_ROOT}/test-results`,
     fullyParallel: true,
     workers: 2,
-    timeout: 120_000,
+    // The first page load waits for Metro to build the bundle.
+    timeout: 400_000,
     expect: { timeout: 30_000 },
     reporter: 'list',
     use: {
       baseURL: PREVIEW_URL,
+      actionTimeout: 60_000,
+      navigationTimeout: 0,
       viewport: PHONE_VIEWPORT,
       locale: 'en-GB',
       timezoneId: 'Europe/Rome',
