@@ -7,7 +7,7 @@ import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { CONTAINER_URI, disk, toPath } from './disk';
 
-export const SHARE_EXTENSION_URI =
+const SHARE_EXTENSION_URI =
   'file:///private/var/mobile/Containers/Shared/AppGroup/PLICO/Library/Caches/expo-sharing/';
 const PRIVATE_CONTAINER_URI = CONTAINER_URI.replace('/var', '/private/var');
 

@@ -1,7 +1,7 @@
 import * as asn1js from 'asn1js';
 
 export const SEQUENCE_TAG = 0x30;
-export const SET_TAG = 0x31;
+const SET_TAG = 0x31;
 export const OCTET_STRING_TAG = 0x04;
 /** Add the tag number to get the tag of a constructed, context-specific element. */
 export const CONTEXT_TAG = 0xa0;

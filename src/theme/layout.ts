@@ -4,7 +4,7 @@ export const GUTTER = 16;
 export const CARD_RADIUS = 20;
 export const BUTTON_HEIGHT = 52;
 export const TOUCH_TARGET_SIZE = 44;
-export const MAX_CONTENT_WIDTH = 760;
+const MAX_CONTENT_WIDTH = 760;
 export const PRESSED_OPACITY = 0.6;
 
 const LARGE_FONT_SCALE = 1.35;
