@@ -1,7 +1,6 @@
 import { utf8fromString, utf8toString } from '@exodus/bytes/utf8.js';
 
-import { InspectionError } from '@/core/errors';
-import { MAX_FILE_SIZE } from '@/core/limits';
+import { checkFileSize } from '@/core/inspect-document';
 import type { FileStore } from '@/services/file-store';
 
 /** A flat map from path to contents: IndexedDB in the preview, a Map in tests. */
@@ -38,9 +37,7 @@ export function createKeyedFileStore({
 
     async copyIncomingFile({ uri, name }, path) {
       const bytes = await readIncomingFile(uri);
-      if (bytes.length > MAX_FILE_SIZE) {
-        throw new InspectionError('file_too_large', `${uri} has ${bytes.length} bytes`);
-      }
+      checkFileSize(bytes.length);
       await storage.set(path, bytes);
       return name ?? uri;
     },

@@ -1,7 +1,6 @@
 import { Directory, File } from 'expo-file-system';
 
-import { InspectionError } from '@/core/errors';
-import { MAX_FILE_SIZE } from '@/core/limits';
+import { checkFileSize } from '@/core/inspect-document';
 import { StorageFullError, type FileStore, type IncomingFile } from '@/services/file-store';
 
 import { recoverFile, writeAtomically } from './atomic-write';
@@ -9,12 +8,6 @@ import type { IncomingCopies } from './incoming-copies';
 import { discardedDirectory, removeIfExists, sandboxDirectory, stagingDirectory } from './paths';
 
 const STAGED_FILE_NAME = 'staged';
-
-function assertSizeAllowed(size: number): void {
-  if (size > MAX_FILE_SIZE) {
-    throw new InspectionError('file_too_large', `File size ${size} exceeds ${MAX_FILE_SIZE} bytes`);
-  }
-}
 
 /** The copy is named as its provider displays it, which no other call reveals on Android. */
 async function copyWithDisplayName(source: File, directory: Directory): Promise<File | null> {
@@ -36,7 +29,7 @@ async function copyWithFixedName(source: File, directory: Directory): Promise<Fi
 async function copyIncomingFile({ uri, name }: IncomingFile, destination: File): Promise<string> {
   const source = new File(uri);
   if (!source.exists) throw new Error('The incoming file does not exist or is not readable');
-  assertSizeAllowed(source.size);
+  checkFileSize(source.size);
 
   let displayName = name;
   await writeAtomically(destination, async (directory) => {
@@ -44,7 +37,7 @@ async function copyIncomingFile({ uri, name }: IncomingFile, destination: File):
     displayName ??= namedCopy?.name ?? null;
     const copy = namedCopy ?? (await copyWithFixedName(source, directory));
     // A document provider that streams reports a size of 0.
-    assertSizeAllowed(copy.size);
+    checkFileSize(copy.size);
     return copy;
   });
   return displayName ?? source.name;

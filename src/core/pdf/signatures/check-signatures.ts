@@ -2,7 +2,7 @@ import type { Certificate } from '../../certificate/parse-certificate';
 import { verifyDetachedSignature, verifySha1Signature } from '../../cms/verify-detached-signature';
 import { verifyTimestampToken } from '../../cms/verify-timestamp';
 import type { VerificationContext } from '../../context';
-import type { SignatureEvidence } from '../../verdict/evidence';
+import { createUnreadableEvidence, type SignatureEvidence } from '../../verdict/evidence';
 import type { SignatureLocation, Timestamp } from '../../verdict/schema';
 import { catchUnreadable } from '../budget';
 import { isPadding } from '../syntax/bytes';
@@ -76,19 +76,10 @@ async function verifySigners(
   const signers =
     cms && (await catchUnreadable(verify(cms, parts, location, context, certificates)));
   if (signers?.length) return signers;
+  const evidence = createUnreadableEvidence(location);
   return [
-    {
-      location,
-      integrity:
-        subFilter === 'adbe.x509.rsa_sha1' ? 'unsupported_algorithm' : 'signature_unreadable',
-      signerCertificate: null,
-      embeddedCertificates: [],
-      signatureAlgorithm: null,
-      digestAlgorithm: null,
-      declaredTime: null,
-      timestamps: [],
-      revocationData: { crls: [], ocspResponses: [] },
-      countersignatures: [],
-    },
+    subFilter === 'adbe.x509.rsa_sha1'
+      ? { ...evidence, integrity: 'unsupported_algorithm' }
+      : evidence,
   ];
 }
