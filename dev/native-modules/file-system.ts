@@ -150,6 +150,13 @@ class FileSystemFile extends FileSystemPath {
   }
 }
 
+export const legacyFileSystemModule = {
+  async readDirectoryAsync(directoryUri: string): Promise<string[]> {
+    const records = new FileSystemDirectory(directoryUri).listAsRecords();
+    return records.map(({ uri }) => path.posix.basename(toPath(uri)));
+  },
+};
+
 export const fileSystemModule = {
   FileSystemFile,
   FileSystemDirectory,

@@ -6,7 +6,7 @@ import { beforeEach, jest } from '@jest/globals';
 import { DeviceEventEmitter, Linking, Platform } from 'react-native';
 
 import { disk } from './disk';
-import { fileSystemModule } from './file-system';
+import { fileSystemModule, legacyFileSystemModule } from './file-system';
 import { documentPickerModule, linkingModule, sharingModule } from './incoming';
 
 const NATIVE_MODULES: Record<string, object> = {
@@ -22,6 +22,9 @@ const modulesCore = jest.requireMock<{ requireNativeModule(name: string): object
 );
 const requireDefaultModule = modulesCore.requireNativeModule;
 modulesCore.requireNativeModule = (name) => NATIVE_MODULES[name] ?? requireDefaultModule(name);
+
+// jest-expo replaces the JavaScript of the legacy API too, which only forwards its calls.
+Object.assign(jest.requireMock<object>('expo-file-system/legacy'), legacyFileSystemModule);
 
 Linking.addEventListener = (type, listener) => DeviceEventEmitter.addListener(type, listener);
 

@@ -1,5 +1,7 @@
 import { PLATFORMS, setPlatform } from '../../dev/native-modules/install';
 
+import { Directory } from 'expo-file-system';
+
 import { MAX_FILE_SIZE } from '@/core/limits';
 import { StorageFullError } from '@/services/file-store';
 
@@ -101,6 +103,23 @@ describe.each(PLATFORMS)('on %s', (platform) => {
     await store.writeFile('documents/a/source', BYTES);
     await store.writeFile('documents/history.json', '[]');
     expect(await store.listDirectories('documents')).toEqual(['a']);
+  });
+
+  test('lists no replacement of a file after a kill at any instant', async () => {
+    await launchStore().writeFile('documents/a/source', BYTES);
+    const listings = await readAfterEachKill(
+      (store) => store.writeFile('documents/history.json', '[]'),
+      async (store) => (await store.listDirectories('documents')).join(),
+    );
+    expect(listings).toEqual(new Set(['a']));
+  });
+
+  test('lists subdirectories without the blocking Directory.list', async () => {
+    const store = launchStore();
+    await store.writeFile('documents/a/source', BYTES);
+    const list = jest.spyOn(Directory.prototype, 'list').mockClear();
+    await store.listDirectories('documents');
+    expect(list).not.toHaveBeenCalled();
   });
 
   test('lists nothing in a missing directory', async () => {

@@ -1,4 +1,5 @@
 import { Directory, File } from 'expo-file-system';
+import { readDirectoryAsync } from 'expo-file-system/legacy';
 
 import { checkFileSize } from '@/core/inspect-document';
 import { StorageFullError, type FileStore, type IncomingFile } from '@/services/file-store';
@@ -55,10 +56,14 @@ function writeFile(destination: File, contents: Uint8Array | string): Promise<vo
   });
 }
 
-function listDirectories(path: string): string[] {
+/**
+ * `Directory.list` blocks the JavaScript thread while it parses each entry's URL and creates its
+ * native object. readDirectoryAsync runs on another thread, and returns only names.
+ */
+async function listDirectories(path: string): Promise<string[]> {
   const directory = new Directory(sandboxDirectory, path);
   if (!directory.exists) return [];
-  return directory.list().flatMap((entry) => (entry instanceof Directory ? [entry.name] : []));
+  return (await readDirectoryAsync(directory.uri)).filter((name) => !name.includes('.'));
 }
 
 /** A rename is atomic and a recursive deletion is not, so a kill never leaves a part in place. */
@@ -104,7 +109,7 @@ export function createFileStore(incomingCopies: IncomingCopies): FileStore {
     readBytes: (path) => accessFile(path, (file) => file.bytes()),
     readText: (path) => accessFile(path, (file) => (file.exists ? file.text() : null)),
     writeFile: (path, contents) => accessFile(path, (file) => writeFile(file, contents)),
-    listDirectories: async (path) => listDirectories(path),
+    listDirectories,
     remove,
     getUri: (path) => accessFile(path, (file) => file.uri),
   };

@@ -29,7 +29,10 @@ export interface FileStore {
   readText(path: string): Promise<string | null>;
   /** Creates parent directories. After a failure `path` holds its previous contents. */
   writeFile(path: string, contents: Uint8Array | string): Promise<void>;
-  /** The names of the subdirectories of `path`; empty when it does not exist. */
+  /**
+   * The names of the subdirectories of `path`; empty when it does not exist. In `path`, every
+   * file must have an extension, and no subdirectory may.
+   */
   listDirectories(path: string): Promise<string[]>;
   /** Removes a file or a directory tree, if it exists. */
   remove(path: string): Promise<void>;
