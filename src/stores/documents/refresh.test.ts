@@ -1,41 +1,33 @@
 import { StorageFullError } from '@/services/file-store';
 
 import { signCms } from '../../../dev/fixtures/cms/sign-cms';
+import { notary } from '../../../dev/pki/signers';
 import { importTestFile, launchTestStores } from '../../../dev/testing/launch-test-stores';
-import { createTestDevice } from '../../../dev/testing/test-device';
+import {
+  getEntries,
+  getFileNames,
+  launchWithFiles,
+  procura,
+  PROCURA_CONTENT,
+  reissueList,
+  verbale,
+  withdrawBundledServices,
+  withdrawServices,
+} from '../../../dev/testing/stored-documents';
 import { createStores } from '../create-stores';
 import { launchStores } from '../launch-stores';
-import { getSourcePath, INDEX_PATH } from './paths';
-
-const [procura, verbale] = ['procura', 'verbale'].map((name) => ({
-  fileName: `${name}.txt.p7m`,
-  bytes: signCms(Buffer.from(name)),
-}));
+import { getRecordPath, getSourcePath, INDEX_PATH } from './paths';
 
 async function launchWithTwoDocuments() {
-  const device = createTestDevice();
-  const stores = await launchTestStores(device);
-  const olderId = await importTestFile(stores, device, procura);
-  device.clock.time = new Date(device.clock.time.getTime() + 1000);
-  const newerId = await importTestFile(stores, device, verbale);
-  return { device, stores, olderId, newerId, documents: stores.documents.getState() };
+  const { ids, ...app } = await launchWithFiles(procura, verbale);
+  return { ...app, olderId: ids[0], newerId: ids[1] };
 }
-
-const reissueList = (list) => ({ ...list, sequenceNumber: list.sequenceNumber + 1 });
-const withdrawServices = (list) => ({ ...reissueList(list), anchors: [] });
 
 function replaceLists({ trustLists }, changeList) {
   const { entries } = trustLists.getState();
   trustLists.setState({
     entries: entries.map((entry) => ({ ...entry, list: changeList(entry.list) })),
   });
-}
-
-function replaceSnapshots({ services }, changeList) {
-  services.trustListSources = services.trustListSources.map((source) => ({
-    ...source,
-    loadSnapshot: async () => changeList(await source.loadSnapshot()),
-  }));
 }
 
 /** Resolves with the result of `observe` when the source of document `id` is next read. */
@@ -53,7 +45,71 @@ function observeSourceRead({ services: { files } }, id, observe) {
 }
 
 const getOpenedVerdict = ({ documents }) => documents.getState().openedDocument?.inspection.verdict;
-const getVerdicts = ({ documents }) => documents.getState().entries.map(({ verdict }) => verdict);
+const getVerdicts = (stores) => getEntries(stores).map(({ verdict }) => verdict);
+
+test('opening a document whose verdict is current verifies nothing', async () => {
+  const { device, ids } = await launchWithFiles(procura);
+  const stores = await launchTestStores(device);
+  const readBytes = jest.spyOn(device.services.files, 'readBytes');
+  await stores.documents.getState().openDocument(ids[0]);
+  expect(readBytes).not.toHaveBeenCalled();
+});
+
+test('a newer list updates the verdict at launch', async () => {
+  const { device } = await launchWithFiles(procura);
+  withdrawBundledServices(device);
+  expect(getEntries(await launchTestStores(device))[0].verdict).toBe('untrusted');
+});
+
+test('opening a document ahead of the refresh gives its new verdict', async () => {
+  const { device, ids } = await launchWithFiles(procura);
+  withdrawBundledServices(device);
+  const { documents } = createStores(device.services);
+  await documents.getState().openDocument(ids[0]);
+  expect(documents.getState().openedDocument.inspection.verdict).toBe('untrusted');
+});
+
+test('a result of an earlier verifier is verified again', async () => {
+  const { device, stores, ids } = await launchWithFiles(procura);
+  const record = stores.documents.getState().openedDocument;
+  const earlierRecord = {
+    ...record,
+    verificationKey: record.verificationKey.replace(/^v\d+/, 'v0'),
+    inspection: { ...record.inspection, verdict: 'invalid' },
+  };
+  await device.services.files.writeFile(getRecordPath(ids[0]), JSON.stringify(earlierRecord));
+  device.sandbox.delete(INDEX_PATH);
+  expect(getEntries(await launchTestStores(device))[0].verdict).toBe('valid');
+});
+
+test('a signature without a signing time expires with its certificate', async () => {
+  const bytes = signCms(PROCURA_CONTENT, { certificate: notary, signingTime: null });
+  const { device } = await launchWithFiles({ ...procura, bytes });
+  device.clock.time = new Date('2040-01-01T00:00:00Z');
+  expect(getEntries(await launchTestStores(device))[0].verdict).toBe('expired');
+});
+
+test('re-verifying with the same lists reports no change', async () => {
+  const { documents, ids } = await launchWithFiles(procura);
+  expect(await documents.reverifyDocument(ids[0])).toEqual({ hasChanged: false });
+});
+
+test('re-verifying with other lists reports a change', async () => {
+  const { device, ids } = await launchWithFiles(procura);
+  withdrawBundledServices(device);
+  const { documents } = createStores(device.services);
+  expect(await documents.getState().reverifyDocument(ids[0])).toEqual({ hasChanged: true });
+});
+
+test('a refresh does not bring back a document that is deleted meanwhile', async () => {
+  const { device, ids } = await launchWithFiles(procura, verbale);
+  withdrawBundledServices(device);
+  const stores = createStores(device.services);
+  const documents = stores.documents.getState();
+  await documents.load();
+  await Promise.all([documents.refreshStaleDocuments(), documents.deleteDocument(ids[0])]);
+  expect(getFileNames(stores)).toEqual(['verbale.txt.p7m']);
+});
 
 test('a new list updates the opened document before any other', async () => {
   const { device, stores, documents, olderId, newerId } = await launchWithTwoDocuments();
@@ -88,7 +144,7 @@ test('an opened document that cannot be verified again is closed', async () => {
 
 test('a stale document opens with its new verdict when the disk is full', async () => {
   const { device, olderId } = await launchWithTwoDocuments();
-  replaceSnapshots(device, withdrawServices);
+  withdrawBundledServices(device);
   jest.spyOn(device.services.files, 'writeFile').mockRejectedValue(new StorageFullError());
   const stores = createStores(device.services);
   await stores.documents.getState().openDocument(olderId);
@@ -98,7 +154,7 @@ test('a stale document opens with its new verdict when the disk is full', async 
 test('a stale entry follows a record that was imported again before a kill', async () => {
   const { device } = await launchWithTwoDocuments();
   const earlierIndex = device.sandbox.get(INDEX_PATH);
-  replaceSnapshots(device, withdrawServices);
+  withdrawBundledServices(device);
   await importTestFile(createStores(device.services), device, procura);
   device.sandbox.set(INDEX_PATH, earlierIndex);
   expect(getVerdicts(await launchTestStores(device))).toEqual(['untrusted', 'untrusted']);
