@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 
 import { MAX_STRUCTURE_DEPTH } from '../limits';
-import { indentXml, MAX_LINE_LENGTH } from './indent-xml';
+import { generateIndentedLines, MAX_LINE_LENGTH } from './indent-xml';
 
+const indentXml = (xml) => [...generateIndentedLines(xml)];
 const joinTokens = ({ tokens }) => tokens.map(({ text }) => text).join('');
 const renderLines = (xml) =>
   indentXml(xml).map((line) => ' '.repeat(line.depth) + joinTokens(line));
@@ -58,6 +59,11 @@ test('does not split a surrogate pair', () => {
 
 test('stops indenting at the depth limit', () => {
   expect(indentXml('<a>'.repeat(100))[99].depth).toBe(MAX_STRUCTURE_DEPTH);
+});
+
+test('shows a tag with thousands of attributes as text', () => {
+  const tokens = indentXml(`<a${' b=""'.repeat(2000)}>`).flatMap((line) => line.tokens);
+  expect(new Set(tokens.map(({ type }) => type))).toEqual(new Set(['text']));
 });
 
 const fragments = ['<', '>', '</', '/>', '<a', '<a>', '</a>', ' b="', '"', '=', '<!--', '-->'];

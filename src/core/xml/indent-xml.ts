@@ -1,4 +1,5 @@
 import { MAX_STRUCTURE_DEPTH } from '../limits';
+import { sliceCodePoints } from '../text/slice-code-points';
 
 export type XmlTokenType =
   'tag' | 'attribute_name' | 'attribute_value' | 'text' | 'comment' | 'instruction';
@@ -35,49 +36,44 @@ const SECTIONS = [
 const TAG_NAME_PATTERN = /^<\/?[^\s/>]+/;
 const ATTRIBUTE_PATTERN = /\s+([^\s=/>]+)\s*=\s*("[^"]*"|'[^']*')/y;
 const TAG_END_PATTERN = /\s*(\/?>)/y;
+const SOURCE_LINE_PATTERN = /[^\r\n]+/g;
+/** A tag is tokenized in one step. With more attributes, it is shown as text. */
+const MAX_ATTRIBUTE_COUNT = 1000;
+const STRAY_BRACKET: Tag = { tokens: [{ type: 'text', text: '<' }], length: 1, depthChange: 0 };
 
-/** Lays out XML source with one element a line. Malformed markup is kept, as text. */
 export function indentXml(text: string): XmlLine[] {
-  const lines: XmlLine[] = [];
-  const tagCache = new Map<string, Tag>();
+  return [...generateIndentedLines(text)];
+}
+
+/**
+ * Lays out XML source with one element a line, reading no further than the lines that are taken.
+ * Malformed markup is kept, as text.
+ */
+export function* generateIndentedLines(text: string): Generator<XmlLine> {
   let depth = 0;
   let offset = 0;
 
   while (offset < text.length) {
     const markupStart = findMarkupStart(text, offset);
     const characters = text.slice(offset, markupStart).trim();
-    if (characters) appendSourceLines(lines, depth, 'text', characters);
+    if (characters) yield* generateSourceLines(depth, 'text', characters);
     if (markupStart === text.length) break;
 
     const marker = text[markupStart + 1];
     if (marker === '!' || marker === '?') {
-      offset = appendSection(lines, depth, text, markupStart);
+      const section = readSection(text, markupStart);
+      yield* generateSourceLines(depth, section.type, section.text);
+      offset = markupStart + section.text.length;
       continue;
     }
 
-    const nextStart = findMarkupStart(text, markupStart + 1);
-    const source = text.slice(markupStart, nextStart);
-    const tag = readTag(source, tagCache);
-    offset = markupStart + tag.length;
-
-    if (tag.depthChange === 1 && text[nextStart + 1] === '/') {
-      const value = source.slice(tag.length).trim();
-      const endSource = text.slice(nextStart, findMarkupStart(text, nextStart + 1));
-      const endTag = readTag(endSource, tagCache);
-      const length = tag.length + value.length + endTag.length;
-      if (length <= MAX_LINE_LENGTH && !hasLineBreak(value)) {
-        const valueTokens: XmlToken[] = value ? [{ type: 'text', text: value }] : [];
-        appendLine(lines, depth, tag.tokens.concat(valueTokens, endTag.tokens), length);
-        offset = nextStart + endTag.length;
-        continue;
-      }
-    }
-
-    if (tag.depthChange === -1 && depth > 0) depth--;
-    appendLine(lines, depth, tag.tokens, tag.length);
-    if (tag.depthChange === 1) depth++;
+    const { tokens, length, depthChange } = readTagOrLeaf(text, markupStart);
+    if (depthChange === -1 && depth > 0) depth--;
+    if (length <= MAX_LINE_LENGTH) yield createLine(depth, tokens);
+    else yield* wrapTokens(depth, tokens);
+    if (depthChange === 1) depth++;
+    offset = markupStart + length;
   }
-  return lines;
 }
 
 function findMarkupStart(text: string, offset: number): number {
@@ -89,26 +85,32 @@ function hasLineBreak(text: string): boolean {
   return text.includes('\n') || text.includes('\r');
 }
 
-/** Reads the tag at the start of `source`. Most tags repeat, so equal ones share their tokens. */
-function readTag(source: string, cache: Map<string, Tag>): Tag {
-  const key = source.slice(0, source.indexOf('>') + 1);
-  const cachedTag = cache.get(key);
-  if (cachedTag) return cachedTag;
+/** Reads the tag at `start`, together with the value and end tag after it if all fit on a line. */
+function readTagOrLeaf(text: string, start: number): Tag {
+  const nextStart = findMarkupStart(text, start + 1);
+  const tag = tokenizeTag(text.slice(start, nextStart));
+  if (tag.depthChange !== 1 || text[nextStart + 1] !== '/') return tag;
 
-  const tag = tokenizeTag(source);
-  if (!tag) return { tokens: [{ type: 'text', text: '<' }], length: 1, depthChange: 0 };
-  if (tag.length === key.length) cache.set(key, tag);
-  return tag;
+  const value = text.slice(start + tag.length, nextStart).trim();
+  const endTag = tokenizeTag(text.slice(nextStart, findMarkupStart(text, nextStart + 1)));
+  if (tag.length + value.length + endTag.length > MAX_LINE_LENGTH || hasLineBreak(value))
+    return tag;
+
+  const valueTokens: XmlToken[] = value ? [{ type: 'text', text: value }] : [];
+  const tokens = tag.tokens.concat(valueTokens, endTag.tokens);
+  return { tokens, length: nextStart + endTag.length - start, depthChange: 0 };
 }
 
-function tokenizeTag(source: string): Tag | null {
+/** Tokenizes the tag at the start of `source`. */
+function tokenizeTag(source: string): Tag {
   const opening = TAG_NAME_PATTERN.exec(source)?.[0];
-  if (!opening) return null;
+  if (!opening) return STRAY_BRACKET;
 
   const tokens: XmlToken[] = [];
   let offset = opening.length;
   ATTRIBUTE_PATTERN.lastIndex = offset;
   for (let match; (match = ATTRIBUTE_PATTERN.exec(source));) {
+    if (tokens.length === 2 * MAX_ATTRIBUTE_COUNT) return STRAY_BRACKET;
     const [, name = '', value = ''] = match;
     tokens.push(
       { type: 'attribute_name', text: ` ${name}=` },
@@ -119,7 +121,7 @@ function tokenizeTag(source: string): Tag | null {
 
   TAG_END_PATTERN.lastIndex = offset;
   const closing = TAG_END_PATTERN.exec(source)?.[1];
-  if (!closing) return null;
+  if (!closing) return STRAY_BRACKET;
 
   if (tokens.length === 0) {
     tokens.push({ type: 'tag', text: opening + closing });
@@ -131,48 +133,35 @@ function tokenizeTag(source: string): Tag | null {
   return { tokens, length: TAG_END_PATTERN.lastIndex, depthChange };
 }
 
-/** Appends the comment, CDATA section, declaration or instruction at `start`; returns its end. */
-function appendSection(lines: XmlLine[], depth: number, text: string, start: number): number {
+/** Reads the comment, CDATA section, declaration or instruction at `start`. */
+function readSection(text: string, start: number): XmlToken {
   const { opening, closing, type } =
     SECTIONS.find((section) => text.startsWith(section.opening, start)) ?? SECTIONS[0];
   const closingStart = text.indexOf(closing, start + opening.length);
   const end = closingStart < 0 ? text.length : closingStart + closing.length;
-  appendSourceLines(lines, depth, type, text.slice(start, end));
-  return end;
+  return { type, text: text.slice(start, end) };
 }
 
-function appendSourceLines(
-  lines: XmlLine[],
+function* generateSourceLines(
   depth: number,
   type: XmlTokenType,
   source: string,
-): void {
-  for (const sourceLine of source.replaceAll('\r', '\n').split('\n')) {
+): Generator<XmlLine> {
+  for (const [sourceLine] of source.matchAll(SOURCE_LINE_PATTERN)) {
     const text = sourceLine.trim();
-    if (text) appendLine(lines, depth, [{ type, text }], text.length);
+    if (text) yield* wrapTokens(depth, [{ type, text }]);
   }
 }
 
-/** `maxLength` is an upper bound of the joined length of `tokens`. */
-function appendLine(
-  lines: XmlLine[],
-  unboundedDepth: number,
-  tokens: readonly XmlToken[],
-  maxLength: number,
-): void {
-  const depth = Math.min(unboundedDepth, MAX_STRUCTURE_DEPTH);
-  if (maxLength <= MAX_LINE_LENGTH) {
-    lines.push({ depth, tokens });
-    return;
-  }
-
+/** Distributes `tokens` over lines of at most `MAX_LINE_LENGTH`. */
+function* wrapTokens(depth: number, tokens: readonly XmlToken[]): Generator<XmlLine> {
   let lineTokens: XmlToken[] = [];
   let lineLength = 0;
   for (const { type, text } of tokens) {
     for (let start = 0; start < text.length;) {
       const fragment = sliceCodePoints(text, start, start + MAX_LINE_LENGTH);
       if (lineLength + fragment.length > MAX_LINE_LENGTH) {
-        lines.push({ depth, tokens: lineTokens });
+        yield createLine(depth, lineTokens);
         lineTokens = [];
         lineLength = 0;
       }
@@ -181,11 +170,9 @@ function appendLine(
       start += fragment.length;
     }
   }
-  lines.push({ depth, tokens: lineTokens });
+  yield createLine(depth, lineTokens);
 }
 
-/** Like `slice`, but ends early rather than inside a surrogate pair. */
-function sliceCodePoints(text: string, start: number, end: number): string {
-  const splitsPair = (text.codePointAt(end - 1) ?? 0) > 0xffff;
-  return text.slice(start, splitsPair ? end - 1 : end);
+function createLine(depth: number, tokens: readonly XmlToken[]): XmlLine {
+  return { depth: Math.min(depth, MAX_STRUCTURE_DEPTH), tokens };
 }

@@ -1,4 +1,4 @@
-import { memo, useCallback, type ReactElement } from 'react';
+import { memo, useCallback, useMemo, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, Text, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
@@ -14,6 +14,8 @@ import type { ViewerProps } from './viewer-props';
 import { ReadStatus } from './viewer-status';
 
 const INITIAL_LINE_COUNT = 50;
+/** Lines are laid out this many at a time, as the list approaches its end. */
+const PAGE_LINE_COUNT = 500;
 const WINDOW_SCREEN_COUNT = 7;
 const INDENT_WIDTH = 12;
 const COMPACT_INDENT_WIDTH = 8;
@@ -29,14 +31,34 @@ const tokenColors: Record<XmlTokenType, ColorName> = {
   instruction: 'textSecondary',
 };
 
+/** Returns a function that gives the first `count` lines, and takes each from `source` only once. */
+function createLineCache(source: Iterable<XmlLine>): (count: number) => XmlLine[] {
+  const iterator = source[Symbol.iterator]();
+  const lines: XmlLine[] = [];
+  return (count) => {
+    while (lines.length < count) {
+      const { done, value } = iterator.next();
+      if (done) break;
+      lines.push(value);
+    }
+    return lines.slice(0, count);
+  };
+}
+
 export function XmlViewer({ path, header, onExport }: ViewerProps): ReactElement {
   const { files } = useServices();
-  const state = useAsync(useCallback(() => readXmlLines(files, path), [files, path]));
+  const state = useAsync(
+    useCallback(() => readXmlLines(files, path).then(createLineCache), [files, path]),
+  );
+  const [lineCount, setLineCount] = useState(PAGE_LINE_COUNT);
+  const lines = useMemo(
+    () => (state.status === 'ready' ? state.value(lineCount) : []),
+    [state, lineCount],
+  );
   if (state.status !== 'ready') {
     return <ReadStatus state={state} header={header} onExport={onExport} />;
   }
 
-  const lines = state.value;
   return (
     <View style={styles.container}>
       <FlatList
@@ -45,6 +67,7 @@ export function XmlViewer({ path, header, onExport }: ViewerProps): ReactElement
           <XmlRow line={item} isFirst={index === 0} isLast={index === lines.length - 1} />
         )}
         ListHeaderComponent={header ?? undefined}
+        onEndReached={() => setLineCount(lines.length + PAGE_LINE_COUNT)}
         initialNumToRender={INITIAL_LINE_COUNT}
         maxToRenderPerBatch={INITIAL_LINE_COUNT}
         windowSize={WINDOW_SCREEN_COUNT}
