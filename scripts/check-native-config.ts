@@ -19,6 +19,7 @@ const REQUIRED_MIME_TYPES = [
   'application/pdf',
   'application/xml',
   'text/xml',
+  'text/plain',
 ];
 const EXPECTED_PERMISSIONS = [
   // Not blocked, because the development client needs it to find its server.
@@ -51,10 +52,14 @@ function checkIntentFilters(manifest: Manifest): void {
       .map((data) => data.$['android:mimeType']);
     assertIncludesAll(mimeTypes, REQUIRED_MIME_TYPES, `The ${action} intent filter`);
   }
-  assert.match(
-    readProjectFile('android/app/src/main/java/app/plico/viewer/MainActivity.kt'),
-    /FLAG_ACTIVITY_LAUNCHED_FROM_HISTORY[^]*super\.onCreate/,
-  );
+}
+
+/** The libraries read an intent in the superclass's methods, so each change must precede them. */
+function checkMainActivity(): void {
+  const source = readProjectFile('android/app/src/main/java/app/plico/viewer/MainActivity.kt');
+  assert.match(source, /FLAG_ACTIVITY_LAUNCHED_FROM_HISTORY[^]*super\.onCreate/);
+  assert.match(source, /fun onCreate[^]*declareTextStreamAsFile\(intent\)[^]*super\.onCreate/);
+  assert.match(source, /declareTextStreamAsFile\(intent\)\s+super\.onNewIntent/);
 }
 
 function listPermissions(manifest: Manifest, isRemoved: boolean): string[] {
@@ -118,6 +123,10 @@ function checkShareExtension(): void {
   assert.deepEqual(Object.keys(info.NSExtension.NSExtensionAttributes.NSExtensionActivationRule), [
     'NSExtensionActivationSupportsFileWithMaxCount',
   ]);
+  assert.match(
+    readProjectFile(`${extensionPath}/ShareIntoViewController.swift`),
+    /\(UTType\.data\.identifier\)[^]*return await handleText/,
+  );
   for (const filePath of [
     'ios/Plico/Plico.entitlements',
     `${extensionPath}/expo-sharing-extension.entitlements`,
@@ -151,6 +160,7 @@ async function checkNativeConfig(): Promise<void> {
     path.join(projectDirectory, 'android/app/src/main/AndroidManifest.xml'),
   );
   checkIntentFilters(manifest);
+  checkMainActivity();
   await checkPermissions(manifest);
   checkBackupExclusion(manifest);
   checkInfoPlist();

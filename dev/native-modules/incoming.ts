@@ -76,6 +76,10 @@ export function createFilePayload(name: string, bytes: Uint8Array): SharePayload
   return { value, shareType: 'file', mimeType: 'application/octet-stream' };
 }
 
+export function createTextPayload(text: string): SharePayload {
+  return { value: text, shareType: 'text', mimeType: 'text/plain' };
+}
+
 /** The share sheet. */
 export function shareFile(name: string, bytes: Uint8Array): void {
   sharePayloads([createFilePayload(name, bytes)]);

@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 
 import { registerApp } from '@/register-app';
 import type { IncomingFile } from '@/services/file-store';
-import type { Services } from '@/services/services';
+import type { IncomingFileListener, Services } from '@/services/services';
 
 import { readControlSettings } from './control-settings';
 import { DevelopmentControls } from './development-controls';
@@ -20,7 +20,7 @@ interface DevelopmentPlatform {
 /** Starts the app with the fake store, the test lists and the development controls. */
 export function registerDevelopmentApp(platform: DevelopmentPlatform): void {
   const { services } = platform;
-  let incomingFileListener: ((file: IncomingFile) => void) | null = null;
+  let incomingFileListener: IncomingFileListener | null = null;
 
   async function openSample({ id, fileName }: SampleInfo): Promise<void> {
     incomingFileListener?.(await platform.createIncomingFile(fileName, readSample(id)));

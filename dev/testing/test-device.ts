@@ -4,7 +4,7 @@ import { createElement } from 'react';
 
 import type { ExportRequest } from '@/services/exporter';
 import type { IncomingFile } from '@/services/file-store';
-import type { KeyValueStore, Services } from '@/services/services';
+import type { IncomingFileListener, KeyValueStore, Services } from '@/services/services';
 
 import { nodeCrypto } from '../../scripts/node-crypto';
 import { CURRENT_TIME } from '../pki/verification-context';
@@ -51,7 +51,7 @@ export function createTestDevice(
   const exportedFiles: TestDevice['exportedFiles'] = [];
   const clock = { time: CURRENT_TIME };
   const preferences = createMemoryPreferences();
-  let incomingFileListener: ((file: IncomingFile) => void) | null = null;
+  let incomingFileListener: IncomingFileListener | null = null;
 
   const files = createKeyedFileStore({
     storage: {

@@ -5,6 +5,7 @@ import { AppState, DeviceEventEmitter } from 'react-native';
 import { CONTAINER_URI, disk } from '../../dev/native-modules/disk';
 import {
   createFilePayload,
+  createTextPayload,
   openFile,
   openUrl,
   shareFile,
@@ -95,10 +96,14 @@ describe.each(PLATFORMS)('on %s', (platform) => {
     expect(files).toHaveLength(1);
   });
 
-  test('ignores shared text that spells a file URI', () => {
-    const { value } = createFilePayload(NAME, BYTES);
-    sharePayloads([{ value, shareType: 'text', mimeType: 'text/plain' }]);
-    expect(subscribe().files).toEqual([]);
+  test('reports no file for shared text that spells a file URI', () => {
+    sharePayloads([createTextPayload(createFilePayload(NAME, BYTES).value)]);
+    expect(subscribe().files).toEqual([null]);
+  });
+
+  test('reports only the file of a share that also holds text', async () => {
+    sharePayloads([createTextPayload('In allegato'), createFilePayload(NAME, BYTES)]);
+    expect(await subscribe().importFiles()).toEqual([NAME]);
   });
 
   test.each([

@@ -1,16 +1,13 @@
 import { addEventListener, clearInitialURL, getLinkingURL } from 'expo-linking';
-import { clearSharedPayloads, getSharedPayloads } from 'expo-sharing';
+import { clearSharedPayloads, getSharedPayloads, type SharePayload } from 'expo-sharing';
 import { AppState, Platform } from 'react-native';
 
-import type { IncomingFile } from '@/services/file-store';
+import type { IncomingFileListener } from '@/services/services';
 
 import { moveSharedCopy, type IncomingCopies } from './incoming-copies';
 import { isImportableUri } from './incoming-uri';
 
-/** The resolved payloads are not used, because resolving one fetches a shared web URL. */
-function takeSharedUris(): string[] {
-  const payloads = getSharedPayloads();
-  if (payloads.length === 0) return [];
+function takeFileUris(payloads: SharePayload[]): string[] {
   const uris = payloads
     .filter(({ shareType }) => shareType !== 'text' && shareType !== 'url')
     .map(({ value }) => value)
@@ -26,14 +23,19 @@ function takeSharedUris(): string[] {
  */
 export function subscribeToIncomingFiles(
   incomingCopies: IncomingCopies,
-  listener: (file: IncomingFile) => void,
+  listener: IncomingFileListener,
 ): () => void {
   function reportUri(uri: string): void {
     listener(incomingCopies.retain({ uri, name: null }));
   }
 
   function reportSharedFiles(): void {
-    takeSharedUris().forEach(reportUri);
+    // The resolved payloads are not used, because resolving one fetches a shared web URL.
+    const payloads = getSharedPayloads();
+    if (payloads.length === 0) return;
+    const uris = takeFileUris(payloads);
+    if (uris.length === 0) listener(null);
+    uris.forEach(reportUri);
   }
 
   function reportUrl(url: string): void {

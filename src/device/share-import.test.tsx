@@ -10,6 +10,7 @@ import { launchApp } from '@/launch-app';
 import { disk, toPath } from '../../dev/native-modules/disk';
 import {
   createFilePayload,
+  createTextPayload,
   linkingModule,
   openFile,
   openUrl,
@@ -107,6 +108,12 @@ describe.each(PLATFORMS)('on %s', (platform) => {
     openUrl('content://com.example.mail.provider/revoked');
     await startApp();
     expect(await screen.findByText('The file could not be read')).toBeOnTheScreen();
+  });
+
+  test('explains a share that holds only text', async () => {
+    sharePayloads([createTextPayload('In allegato')]);
+    await startApp();
+    expect(await screen.findByText('Not a signed or supported file')).toBeOnTheScreen();
   });
 
   test('stays on its screen when a plico: link arrives', async () => {

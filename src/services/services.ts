@@ -14,6 +14,9 @@ export interface KeyValueStore {
   setItem(key: string, value: string): Promise<void>;
 }
 
+/** `file` is null for a share that holds no file, such as text or a link. */
+export type IncomingFileListener = (file: IncomingFile | null) => void;
+
 export interface BundledTrustListSource extends TrustListSource {
   loadSnapshot(): Promise<TrustList>;
 }
@@ -35,7 +38,7 @@ export interface Services {
    * Reports each file from the share sheet and "Open in" once, including those that arrived
    * before the call. Returns the function that ends the subscription.
    */
-  subscribeToIncomingFiles(listener: (file: IncomingFile) => void): () => void;
+  subscribeToIncomingFiles(listener: IncomingFileListener): () => void;
   /**
    * A plain GET. Rejects on an error status and when `signal` aborts, and with the TrustListError
    * `too_large` past MAX_TRUST_LIST_SIZE.

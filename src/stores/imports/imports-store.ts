@@ -26,7 +26,8 @@ export interface ImportJob {
 export interface ImportsState {
   /** In order of arrival, which is also the order in which they run. */
   jobs: ImportJob[];
-  importFile(file: IncomingFile): Promise<void>;
+  /** Refuses a null `file`, which stands for a share of text or a link. */
+  importFile(file: IncomingFile | null): Promise<void>;
   importPickedFile(): Promise<void>;
   /** Cancels the job if it is running. */
   removeJob(id: string): void;
@@ -67,6 +68,10 @@ export function createImportsStore(
       jobs: [],
 
       async importFile(file) {
+        if (!file) {
+          addJob(null, { status: 'failed', failure: 'unsupported_format' });
+          return;
+        }
         let currentStage: ImportStage = 'copying';
         const { id, controller } = addJob(file.name && sanitizeText(file.name), {
           status: 'running',
