@@ -33,6 +33,11 @@ test('sends no cookies', async () => {
   expect(mockFetch.mock.lastCall[1].credentials).toBe('omit');
 });
 
+test('accepts no cached list', async () => {
+  const bytes = await download((response) => response.end(response.req.headers['cache-control']));
+  expect(Buffer.from(bytes).toString()).toBe('no-cache');
+});
+
 test('rejects an error status', async () => {
   await expect(download((response) => response.writeHead(503).end())).rejects.toThrow('503');
 });

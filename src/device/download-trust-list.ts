@@ -5,7 +5,9 @@ import { TrustListError } from '@/core/trust-list/errors';
 
 /** expo/fetch streams the body, so an oversized list is dropped before it fills the memory. */
 export async function downloadTrustList(url: string, signal: AbortSignal): Promise<Uint8Array> {
-  const response = await fetch(url, { signal, credentials: 'omit' });
+  // Android's HTTP cache would answer with an earlier list for days after its first download.
+  const headers = { 'Cache-Control': 'no-cache' };
+  const response = await fetch(url, { signal, headers, credentials: 'omit' });
   if (!response.ok || !response.body) throw new Error(`HTTP status ${response.status} from ${url}`);
 
   const reader = response.body.getReader();
