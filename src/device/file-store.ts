@@ -28,8 +28,9 @@ async function copyWithFixedName(source: File, directory: Directory): Promise<Fi
 }
 
 async function copyIncomingFile({ uri, name }: IncomingFile, destination: File): Promise<string> {
+  // `exists` is not read. On Android it opens a content URI on the JavaScript thread, which waits
+  // while a cloud provider downloads the file. The copy rejects when `uri` is not readable.
   const source = new File(uri);
-  if (!source.exists) throw new Error('The incoming file does not exist or is not readable');
   checkFileSize(source.size);
 
   let displayName = name;
