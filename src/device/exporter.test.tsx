@@ -92,6 +92,12 @@ describe('saving on Android', () => {
     expect(listSavedFiles()).toHaveLength(2);
   });
 
+  test('declares no type that would add a second extension', async () => {
+    const { exporter } = await setUpExporter('android');
+    await exporter.saveFile({ ...REQUEST, fileName: 'planimetria.dcf', mimeType: 'text/plain' });
+    expect(listSavedFiles()[0].mimeType).toBe('application/octet-stream');
+  });
+
   test('reports a cancelled directory picker', async () => {
     const { exporter } = await setUpExporter('android');
     fileSystemModule.pickedDirectoryUri = null;

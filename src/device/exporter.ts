@@ -4,6 +4,7 @@ import { shareAsync, type SharingOptions } from 'expo-sharing';
 import { Platform } from 'react-native';
 
 import { getFileType } from '@/core/container/content-type';
+import { BINARY_MIME, findMimeByExtension } from '@/core/container/file-types';
 import type { Exporter, ExportOutcome, ExportRequest } from '@/services/exporter';
 import type { FileStore } from '@/services/file-store';
 
@@ -29,6 +30,15 @@ function getSharingOptions({ fileName, mimeType, uti }: ExportRequest): SharingO
   return Platform.OS === 'ios' && !hasPreferredExtension ? {} : { mimeType, UTI: uti };
 }
 
+/**
+ * An Android document provider appends the declared type's extension to a name that has an
+ * unrelated one, as in "planimetria.dcf.txt". It appends none for the generic type.
+ */
+function getSavedMimeType({ fileName, mimeType }: ExportRequest): string {
+  const extension = fileName.slice(fileName.lastIndexOf('.') + 1);
+  return findMimeByExtension(extension) === mimeType ? mimeType : BINARY_MIME;
+}
+
 export function createExporter(files: FileStore): Exporter {
   async function shareFile(request: ExportRequest): Promise<ExportOutcome> {
     const source = new File(await files.getUri(request.path));
@@ -49,7 +59,7 @@ export function createExporter(files: FileStore): Exporter {
     if (!directory) return 'cancelled';
     const bytes = await files.readBytes(request.path);
     // Unlike a copy into the directory, createFile numbers a name that is already taken.
-    const file = directory.createFile(request.fileName, request.mimeType);
+    const file = directory.createFile(request.fileName, getSavedMimeType(request));
     try {
       await file.write(bytes);
     } catch (error) {
