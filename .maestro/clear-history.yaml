@@ -7,7 +7,7 @@ name: Clear history empties Home
     file: subflows/open-sample.yaml
     env:
       SAMPLE: Contratto locazione\.pdf\.p7m
-- assertVisible: .*Valid signature.*
+- assertVisible: Valid signature\..*
 - tapOn: Back
 - tapOn: Settings
 - scrollUntilVisible:

@@ -7,4 +7,4 @@ name: A changed file is invalid
     file: subflows/open-sample.yaml
     env:
       SAMPLE: Contratto locazione \(copia\)\.pdf\.p7m
-- assertVisible: .*Invalid signature.*
+- assertVisible: Invalid signature\..*

@@ -7,7 +7,7 @@ name: A signed PDF renders as valid and joins the history
     file: subflows/open-sample.yaml
     env:
       SAMPLE: Contratto locazione\.pdf\.p7m
-- assertVisible: .*Valid signature.*
+- assertVisible: Valid signature\..*
 - assertVisible: Page 1 of \d+
 - tapOn: Signature
 - scrollUntilVisible:

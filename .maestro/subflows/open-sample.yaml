@@ -3,6 +3,6 @@ appId: app.plico.viewer
 ---
 - tapOn: .*Samples and controls.*
 - scrollUntilVisible:
-    element: ${SAMPLE}.*
+    element: ${SAMPLE},.*
     timeout: 60000
-- tapOn: ${SAMPLE}.*
+- tapOn: ${SAMPLE},.*
