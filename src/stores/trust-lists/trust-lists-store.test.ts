@@ -107,13 +107,15 @@ test('updates at a launch past nextUpdate', async () => {
 test('an update waits for an import that is running', async () => {
   const device = createDevice('higher_sequence');
   const stores = await launchTestStores(device);
-  const { files, downloadTrustList } = device.services;
+  const listBytes = await fetchBytes(`${getItalianEntry(stores).source.url}?mode=higher_sequence`);
+  device.services.downloadTrustList = async () => listBytes;
+  jest.useFakeTimers();
+  const { files } = device.services;
   const { copyIncomingFile } = files;
   let statusDuringImport;
   files.copyIncomingFile = async (file, path) => {
     void stores.trustLists.getState().updateList('test-it');
-    await downloadTrustList.mock.results[0].value;
-    await new Promise((resolve) => setTimeout(resolve, 200));
+    await jest.runAllTimersAsync();
     statusDuringImport = getItalianEntry(stores).update.status;
     return copyIncomingFile(file, path);
   };
