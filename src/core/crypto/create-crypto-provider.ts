@@ -1,6 +1,7 @@
 import { areBytesEqual } from '../bytes';
 import { hashParts } from './compute-digest';
 import { encodeDigestInfos } from './digest-info';
+import { createKeyInput, type KeyInput } from './key-input';
 import type {
   CryptoProvider,
   Hash,
@@ -24,7 +25,7 @@ interface PublicKey {
 export interface CryptoModule<Key extends PublicKey> {
   constants: { RSA_PKCS1_PADDING: number; RSA_PKCS1_PSS_PADDING: number };
   createHash(algorithm: string): Hash;
-  createPublicKey(input: { key: Uint8Array; format: 'der'; type: 'spki' }): Key;
+  createPublicKey(input: KeyInput): Key;
   createVerify(algorithm: string): {
     update(bytes: Uint8Array): unknown;
     verify(options: { key: NoInfer<Key> } & VerifyOptions, signature: Uint8Array): boolean;
@@ -47,7 +48,7 @@ export function createCryptoProvider<Key extends PublicKey>(
 
   function importKey({ algorithm, publicKey }: SignatureCheck): Key | null {
     try {
-      const key = cryptoModule.createPublicKey({ key: publicKey, format: 'der', type: 'spki' });
+      const key = cryptoModule.createPublicKey(createKeyInput(publicKey));
       return KEY_TYPES[algorithm.scheme].includes(key.asymmetricKeyType) ? key : null;
     } catch {
       return null;

@@ -1,6 +1,5 @@
-import { fromHex } from '@exodus/bytes/hex.js';
+import { fromHex, toHex } from '@exodus/bytes/hex.js';
 
-import { Tag } from '../asn1/ber';
 import type { HashAlgorithm } from './provider';
 
 /** The DER encodings of the hash algorithms' object identifiers. */
@@ -16,9 +15,13 @@ const HASH_IDENTIFIERS: Record<HashAlgorithm, string> = {
   'sha3-512': '060960864801650304020a',
 };
 
-/** Every DigestInfo is shorter than 128 bytes, so the short length form always applies. */
-function encodeShortElement(tag: number, contents: number[]): number[] {
-  return [tag, contents.length, ...contents];
+const SEQUENCE_TAG = '30';
+const OCTET_STRING_TAG = '04';
+const NULL_PARAMETERS = '0500';
+
+/** In hexadecimal. Every DigestInfo is shorter than 128 bytes, so the short length form applies. */
+function encodeShortElement(tag: string, contents: string): string {
+  return tag + (contents.length / 2).toString(16).padStart(2, '0') + contents;
 }
 
 /**
@@ -26,13 +29,9 @@ function encodeShortElement(tag: number, contents: number[]): number[] {
  * (RFC 8017 §9.2 and B.1). Comparing whole encodings rules out forgeries that a parser would admit.
  */
 export function encodeDigestInfos(algorithm: HashAlgorithm, digest: Uint8Array): Uint8Array[] {
-  const identifier = fromHex(HASH_IDENTIFIERS[algorithm]);
-  return [[Tag.Null, 0], []].map((parameters) =>
-    Uint8Array.from(
-      encodeShortElement(Tag.Sequence, [
-        ...encodeShortElement(Tag.Sequence, [...identifier, ...parameters]),
-        ...encodeShortElement(Tag.OctetString, [...digest]),
-      ]),
-    ),
-  );
+  const digestElement = encodeShortElement(OCTET_STRING_TAG, toHex(digest));
+  return [NULL_PARAMETERS, ''].map((parameters) => {
+    const identifier = encodeShortElement(SEQUENCE_TAG, HASH_IDENTIFIERS[algorithm] + parameters);
+    return fromHex(encodeShortElement(SEQUENCE_TAG, identifier + digestElement));
+  });
 }
