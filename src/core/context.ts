@@ -1,3 +1,4 @@
+import type { CertificateCache } from './certificate/parse-certificate';
 import type { HashCache } from './crypto/hash-cache';
 import type { CryptoProvider } from './crypto/provider';
 import type { TrustList } from './trust-list/schema';
@@ -12,6 +13,8 @@ export interface TaskContext {
   yieldControl?: () => Promise<void>;
   /** Set by `inspectDocument`, so that the signatures of one document share their hashing. */
   hashCache?: HashCache;
+  /** Set by `inspectDocument`, for all the signatures of one file. */
+  certificateCache?: CertificateCache;
 }
 
 export interface VerificationContext extends TaskContext {

@@ -69,9 +69,10 @@ function isUnreadableContent(error: unknown): boolean {
 /** Opens a file and verifies every signature in it. Throws `InspectionError` to refuse the file. */
 export async function inspectDocument(
   file: InputFile,
-  context: VerificationContext,
+  callerContext: VerificationContext,
 ): Promise<InspectedDocument> {
   checkFileSize(file.bytes.length);
+  const context: VerificationContext = { ...callerContext, certificateCache: new Map() };
   const envelopes = await openEnvelopes(file.bytes, context, {
     canOverwrite: file.canOverwrite ?? false,
   });

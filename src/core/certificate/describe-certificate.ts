@@ -12,11 +12,20 @@ import { readPolicies } from './policies';
 import { describePublicKey } from './public-key';
 import { readQualifiedStatements } from './qualified-statements';
 
+/** An authority is in the chain of many signers. */
+const detailsByCertificate = new WeakMap<Certificate, CertificateDetails>();
+
 /** Never throws: a field that cannot be read is null or empty. */
 export function describeCertificate(
   certificate: Certificate,
   crypto: CryptoProvider,
 ): CertificateDetails {
+  const details = detailsByCertificate.get(certificate) ?? readDetails(certificate, crypto);
+  detailsByCertificate.set(certificate, details);
+  return details;
+}
+
+function readDetails(certificate: Certificate, crypto: CryptoProvider): CertificateDetails {
   const key = describePublicKey(certificate);
   return {
     der: toBase64(certificate.der),

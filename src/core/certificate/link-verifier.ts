@@ -3,6 +3,9 @@ import { MAX_PATH_SIGNATURE_CHECK_COUNT } from '../limits';
 import type { Certificate } from './parse-certificate';
 import type { SignedObject } from './signed-object';
 
+/** The signers of a file share their authorities and revocation data, and a CRL can be megabytes. */
+const outcomesByObject = new WeakMap<SignedObject, Map<Certificate, boolean>>();
+
 /** Verifies signatures up to a limit, so that a file full of candidates cannot prolong a search. */
 export class LinkVerifier {
   private checkCount = 0;
@@ -14,10 +17,18 @@ export class LinkVerifier {
     return this.checkCount > MAX_PATH_SIGNATURE_CHECK_COUNT;
   }
 
-  isSignedBy(object: SignedObject, { publicKey }: Certificate): boolean {
-    const { tbs, signatureAlgorithm: algorithm, signature } = object;
+  isSignedBy(object: SignedObject, issuer: Certificate): boolean {
     this.checkCount++;
-    if (this.isLimitExceeded || !algorithm) return false;
+    if (this.isLimitExceeded) return false;
+    const outcomes = outcomesByObject.get(object) ?? new Map<Certificate, boolean>();
+    const isSigned = outcomes.get(issuer) ?? this.verifyLink(object, issuer);
+    outcomesByObject.set(object, outcomes.set(issuer, isSigned));
+    return isSigned;
+  }
+
+  private verifyLink(object: SignedObject, { publicKey }: Certificate): boolean {
+    const { tbs, signatureAlgorithm: algorithm, signature } = object;
+    if (!algorithm) return false;
     const check = { algorithm, publicKey, messageParts: [tbs], signature };
     return this.crypto.verifySignature(check) === 'verified';
   }

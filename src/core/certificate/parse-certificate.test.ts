@@ -7,7 +7,7 @@ import { nodeCrypto } from '../../../scripts/node-crypto';
 import { readOrNull } from '../asn1/read-or-null';
 import { describeCertificate } from './describe-certificate';
 import { certificateDetailsSchema } from './details-schema';
-import { parseCertificate, readSubjectKey } from './parse-certificate';
+import { parseCertificate, parseReadableCertificates, readSubjectKey } from './parse-certificate';
 
 const MALFORMED = expect.objectContaining({ code: 'malformed_input' });
 
@@ -62,4 +62,11 @@ test('rejects a certificate with changed bytes, or else describes it in storable
     return certificateDetailsSchema.safeParse(describeCertificate(certificate, nodeCrypto)).success;
   });
   fc.assert(property, { seed: 1, numRuns: 3000 });
+});
+
+test('parses equal encodings once for one cache', () => {
+  const cache = new Map();
+  const [first] = parseReadableCertificates([lawyer.der], cache);
+  const [second] = parseReadableCertificates([lawyer.der.slice()], cache);
+  expect(second).toBe(first);
 });

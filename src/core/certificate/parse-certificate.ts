@@ -1,4 +1,5 @@
 import { toHex } from '@exodus/bytes/hex.js';
+import { latin1toString } from '@exodus/bytes/single-byte.js';
 
 import {
   type BerElement,
@@ -38,6 +39,12 @@ export interface Certificate extends SignedObject {
   extensions: Extension[];
 }
 
+/**
+ * By encoding. The signatures and timestamps of a file repeat their authorities' certificates, and
+ * one object for each lets them share its parsing, its description and the check of its signature.
+ */
+export type CertificateCache = Map<string, Certificate>;
+
 /** Throws `malformed_input` when `der` does not start with a certificate. */
 export function parseCertificate(der: Uint8Array): Certificate {
   const element = readElement(der);
@@ -72,8 +79,16 @@ export function parseCertificate(der: Uint8Array): Certificate {
 }
 
 /** Skips unreadable entries: anyone can add one to the certificates that a file carries. */
-export function parseReadableCertificates(encodings: readonly Uint8Array[]): Certificate[] {
-  return encodings.flatMap((der) => readOrNull(() => parseCertificate(der)) ?? []);
+export function parseReadableCertificates(
+  encodings: readonly Uint8Array[],
+  cache: CertificateCache = new Map(),
+): Certificate[] {
+  return encodings.flatMap((der) => {
+    const key = latin1toString(der);
+    const certificate = cache.get(key) ?? readOrNull(() => parseCertificate(der));
+    if (certificate) cache.set(key, certificate);
+    return certificate ?? [];
+  });
 }
 
 /** Returns `parseCertificate(der).subjectKey` without decoding the other fields. */

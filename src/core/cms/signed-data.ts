@@ -8,7 +8,12 @@ import {
 } from '../asn1/ber';
 import { BerCursor, type ChunkRanges } from '../asn1/ber-cursor';
 import { readObjectIdentifier } from '../asn1/values';
-import { type Certificate, parseReadableCertificates } from '../certificate/parse-certificate';
+import {
+  type Certificate,
+  type CertificateCache,
+  parseReadableCertificates,
+} from '../certificate/parse-certificate';
+import type { TaskContext } from '../context';
 import type { RevocationData } from '../verdict/evidence';
 import { readList } from './attributes';
 import { ContentType } from './identifiers';
@@ -26,9 +31,12 @@ export interface SignedData {
 }
 
 /** Skips attribute certificates, whose tags differ (RFC 5652 §10.2.2). */
-export function readCertificates(list: BerElement | undefined): Certificate[] {
+export function readCertificates(
+  list: BerElement | undefined,
+  cache: CertificateCache | undefined,
+): Certificate[] {
   const elements = readList(list).filter(({ tag }) => tag === Tag.Sequence);
-  return parseReadableCertificates(elements.map(getEncoding));
+  return parseReadableCertificates(elements.map(getEncoding), cache);
 }
 
 function readContentChunks(cursor: BerCursor): ChunkRanges | null {
@@ -40,7 +48,7 @@ function readContentChunks(cursor: BerCursor): ChunkRanges | null {
 }
 
 /** Parses a ContentInfo that holds SignedData, ignoring what follows it. Copies no content. */
-export function parseSignedData(bytes: Uint8Array): SignedData {
+export function parseSignedData(bytes: Uint8Array, { certificateCache }: TaskContext): SignedData {
   const cursor = new BerCursor(bytes);
   cursor.enter(Tag.Sequence);
   const outerType = readObjectIdentifier(cursor.read());
@@ -58,7 +66,7 @@ export function parseSignedData(bytes: Uint8Array): SignedData {
   const contentChunks = readContentChunks(cursor);
   cursor.leave();
 
-  const certificates = readCertificates(cursor.readOptional(getContextTag(0)));
+  const certificates = readCertificates(cursor.readOptional(getContextTag(0)), certificateCache);
   const revocationData = readRevocationChoices(cursor.readOptional(getContextTag(1)));
   const signers = readSignerInfos(cursor.read());
   // SignedData, its explicit tag and the ContentInfo must all end, or the file is truncated.

@@ -13,8 +13,9 @@ import { verifySigners } from './verify-signers';
 function parseSignature(
   cmsBytes: Uint8Array,
   extraCertificates: readonly Certificate[],
+  context: VerificationContext,
 ): SignedData {
-  const signedData = parseSignedData(cmsBytes);
+  const signedData = parseSignedData(cmsBytes, context);
   if (signedData.contentType === ContentType.TimestampInfo) {
     throw createBerError('cmsBytes is a timestamp token, expected a signature');
   }
@@ -34,7 +35,7 @@ export async function verifyDetachedSignature(
   extraCertificates: readonly Certificate[] = [],
 ): Promise<SignatureEvidence[]> {
   return verifySigners(
-    parseSignature(cmsBytes, extraCertificates),
+    parseSignature(cmsBytes, extraCertificates, context),
     contentParts,
     location,
     context,
@@ -52,7 +53,7 @@ export async function verifySha1Signature(
   context: VerificationContext,
   extraCertificates: readonly Certificate[] = [],
 ): Promise<SignatureEvidence[]> {
-  const signedData = parseSignature(cmsBytes, extraCertificates);
+  const signedData = parseSignature(cmsBytes, extraCertificates, context);
   const { contentChunks } = signedData;
   const digest = await computeDigest('sha1', contentParts, context);
   const signedDigest = contentChunks

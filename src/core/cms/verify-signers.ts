@@ -18,9 +18,12 @@ function listWithCountersigners(signers: readonly SignerInfo[]): SignerInfo[] {
   return signers.flatMap((signer) => [signer, ...listWithCountersigners(signer.countersigners)]);
 }
 
-function readCertificateValues({ unsignedAttributes }: SignerInfo): Certificate[] {
+function readCertificateValues(
+  { unsignedAttributes }: SignerInfo,
+  { certificateCache }: VerificationContext,
+): Certificate[] {
   return getAttributeValues(unsignedAttributes, AttributeType.CertificateValues).flatMap(
-    (value) => readOrNull(() => readCertificates(value)) ?? [],
+    (value) => readOrNull(() => readCertificates(value, certificateCache)) ?? [],
   );
 }
 
@@ -49,7 +52,10 @@ export function verifySigners(
 ): Promise<SignatureEvidence[]> {
   // Validation data serves every signer, whichever of them it was attached to.
   const allSigners = listWithCountersigners(signedData.signers);
-  const certificates = [...signedData.certificates, ...allSigners.flatMap(readCertificateValues)];
+  const certificates = [
+    ...signedData.certificates,
+    ...allSigners.flatMap((signer) => readCertificateValues(signer, context)),
+  ];
   const revocationData = mergeRevocationData([
     signedData.revocationData,
     ...allSigners.flatMap(readSignerRevocationData),

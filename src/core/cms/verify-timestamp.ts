@@ -69,7 +69,7 @@ export async function verifyTimestampToken(
   extraCertificates: readonly Certificate[] = [],
 ): Promise<Timestamp> {
   const unreadable: Timestamp = { type, status: 'broken', time: null, authorityName: null };
-  const token = readOrNull(() => parseSignedData(tokenBytes));
+  const token = readOrNull(() => parseSignedData(tokenBytes, context));
   if (token?.contentType !== ContentType.TimestampInfo || !token.contentChunks) return unreadable;
   const infoBytes = await joinContent(
     tokenBytes,

@@ -28,7 +28,7 @@ async function openEnvelope(
 ): Promise<OpenedEnvelopes | null> {
   const bytes = await decodeEnvelope(outer.content, context);
   if (!bytes) return null;
-  const signedData = parseSignedData(bytes);
+  const signedData = parseSignedData(bytes, context);
   // A timestamp authority attests a time and signs no document, so it must not appear as a signer.
   if (signedData.contentType === ContentType.TimestampInfo) return null;
 

@@ -22,8 +22,6 @@ export class Crl implements RevocationSource {
   private readonly nextUpdate: Date | null;
   private readonly entries: BerElement | undefined;
   private readonly extensions: Extension[];
-  /** Signers often share an issuer, and hashing a large CRL is the main cost of a query. */
-  private readonly authenticityByIssuer = new Map<Certificate, boolean>();
 
   /** Throws `malformed_input` when `encoding` is no CRL. */
   constructor(encoding: Uint8Array) {
@@ -44,9 +42,12 @@ export class Crl implements RevocationSource {
     return certificate.issuerKey === this.issuerKey;
   }
 
-  async queryStatus(query: StatusQuery, context: TaskContext): Promise<StatusStatement | null> {
-    const { certificate } = query;
-    if (isIndirectCrl(this.extensions) || !this.isAuthentic(query)) return null;
+  async queryStatus(
+    { certificate, issuer, linkVerifier }: StatusQuery,
+    context: TaskContext,
+  ): Promise<StatusStatement | null> {
+    if (isIndirectCrl(this.extensions) || !linkVerifier.isSignedBy(this.signedObject, issuer))
+      return null;
     const entry = this.entries
       ? await findCrlEntry(this.entries, certificate.serialNumber, context)
       : 'absent';
@@ -59,12 +60,5 @@ export class Crl implements RevocationSource {
       nextUpdate: this.nextUpdate,
       archiveCutoff: decodeExtension(this.extensions, ExtensionId.ExpiredCertsOnCrl, readTime),
     };
-  }
-
-  private isAuthentic({ issuer, linkVerifier }: StatusQuery): boolean {
-    const isAuthentic =
-      this.authenticityByIssuer.get(issuer) ?? linkVerifier.isSignedBy(this.signedObject, issuer);
-    if (!linkVerifier.isLimitExceeded) this.authenticityByIssuer.set(issuer, isAuthentic);
-    return isAuthentic;
   }
 }

@@ -1,5 +1,5 @@
 import { readOrNull } from '../../asn1/read-or-null';
-import { type Certificate, parseCertificate } from '../../certificate/parse-certificate';
+import { type Certificate, parseReadableCertificates } from '../../certificate/parse-certificate';
 import type { TaskContext } from '../../context';
 import type { RevocationData } from '../../verdict/evidence';
 import type { Revision } from '../structure/revision';
@@ -34,7 +34,7 @@ export async function readValidationData(
 
   const certificates = await decodeStreams('Certs', 'Cert');
   return {
-    certificates: certificates.flatMap((der) => readOrNull(() => parseCertificate(der)) ?? []),
+    certificates: parseReadableCertificates(certificates, context.certificateCache),
     crls: await decodeStreams('CRLs', 'CRL'),
     ocspResponses: await decodeStreams('OCSPs', 'OCSP'),
   };
