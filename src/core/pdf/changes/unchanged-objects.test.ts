@@ -51,6 +51,12 @@ test('rejects a dangling reference that an update defines', () => {
   expect(listResults(original, appendObjects(original, UNRELATED_UPDATE))).toEqual([false]);
 });
 
+test('rejects a stream without references that an update replaces', () => {
+  const original = createPdf({ 20: createStream('', 'signed') });
+  const updated = appendObjects(original, { 20: createStream('', 'forged') });
+  expect(listResults(original, updated)).toEqual([false]);
+});
+
 test('rejects a cycle with a changed object behind it', () => {
   const original = createPdf({ 20: '[21 0 R]', 21: '[20 0 R 22 0 R]', 22: '1' });
   expect(listResults(original, appendObjects(original, { 22: '2' }))).toEqual([false]);

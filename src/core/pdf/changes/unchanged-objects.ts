@@ -2,6 +2,7 @@ import { readOrNull } from '../../asn1/read-or-null';
 import { MAX_STRUCTURE_DEPTH } from '../../limits';
 import { Revision } from '../structure/revision';
 import { type PdfDictionary, PdfReference, PdfStream, type PdfValue } from '../syntax/objects';
+import { findPlainStreamEnd } from '../syntax/plain-stream';
 
 /** The required length of a value that is missing, unreadable, cyclic or too deep. */
 const UNKNOWN = Infinity;
@@ -67,10 +68,20 @@ export class UnchangedObjects {
     if (requiredLength === undefined) {
       if (depth > MAX_STRUCTURE_DEPTH) return UNKNOWN;
       this.lengthsByNumber.set(objectNumber, UNKNOWN);
-      requiredLength = readOrNull(() => this.measureObject(objectNumber, depth + 1)) ?? UNKNOWN;
+      const contentLength = readOrNull(
+        () => this.measurePlainStream(objectNumber) ?? this.measureObject(objectNumber, depth + 1),
+      );
+      const updateLength = this.updateLengths.get(objectNumber) ?? 0;
+      requiredLength = Math.max(contentLength ?? UNKNOWN, updateLength);
       this.lengthsByNumber.set(objectNumber, requiredLength);
     }
     return requiredLength;
+  }
+
+  private measurePlainStream(objectNumber: number): number | null {
+    const entry = this.lastRevision.getEntry(objectNumber);
+    if (entry?.type !== 'direct') return null;
+    return findPlainStreamEnd(this.lastRevision.bytes, entry.offset, objectNumber);
   }
 
   private measureObject(objectNumber: number, depth: number): number {
@@ -81,7 +92,6 @@ export class UnchangedObjects {
     const end = value instanceof PdfStream ? this.lastRevision.getStatedEnd(value) : object.end;
     return Math.max(
       end ?? UNKNOWN,
-      this.updateLengths.get(objectNumber) ?? 0,
       streamNumber === null ? 0 : this.getObjectLength(streamNumber, depth),
       references.length === 0 ? 0 : this.measureReferences(references, depth),
     );

@@ -132,7 +132,7 @@ export class Revision {
 
   /** Returns the offset after `endstream`, or null when `/Length` is wrong. */
   getStatedEnd(stream: PdfStream): number | null {
-    return findStatedEnd(this.bytes, stream, this.getValue(stream.dictionary, 'Length'));
+    return findStatedEnd(this.bytes, stream.dataStart, this.getValue(stream.dictionary, 'Length'));
   }
 
   decryptStream(stream: PdfStream): Uint8Array {

@@ -21,7 +21,7 @@ const PngFilter = { Sub: 1, Up: 2, Average: 3, Paeth: 4 } as const;
 /** Returns the offset after the `endstream` that follows `length` bytes of data; null without one. */
 export function findStatedEnd(
   bytes: Uint8Array,
-  { dataStart }: PdfStream,
+  dataStart: number,
   length: PdfValue | undefined,
 ): number | null {
   if (typeof length !== 'number' || length < 0) return null;
@@ -32,12 +32,11 @@ export function findStatedEnd(
 /** Returns the size of the stored data. When `length` is wrong, viewers read up to `endstream`. */
 export function measureStreamData(
   bytes: Uint8Array,
-  stream: PdfStream,
+  { dataStart }: PdfStream,
   length: PdfValue | undefined,
   budget: Budget,
 ): number {
-  if (typeof length === 'number' && findStatedEnd(bytes, stream, length) !== null) return length;
-  const { dataStart } = stream;
+  if (typeof length === 'number' && findStatedEnd(bytes, dataStart, length) !== null) return length;
   const keywordOffset = findText(bytes, END_KEYWORD, dataStart);
   const size = (keywordOffset < 0 ? bytes.length : keywordOffset) - dataStart;
   budget.countScannedBytes(size);
