@@ -1,7 +1,7 @@
 import type { Services } from '@/services/services';
 
 import type { Stores } from './create-stores';
-import { yieldToEventLoop } from './task-queue';
+import { yieldToEventLoop } from './yield-control';
 
 /** Home needs the lists to tell which stored verdicts are out of date. */
 async function loadListsAndHistory({ trustLists, documents }: Stores): Promise<void> {

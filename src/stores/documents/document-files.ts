@@ -4,7 +4,7 @@ import type { FileStore } from '@/services/file-store';
 import type { Services } from '@/services/services';
 
 import { parseStoredJson } from '../parse-stored-json';
-import { createYieldControl } from '../task-queue';
+import { createYieldControl } from '../yield-control';
 import { getContentPath, getRecordPath, getSourcePath } from './paths';
 import {
   createHistoryEntry,

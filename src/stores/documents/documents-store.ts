@@ -4,7 +4,8 @@ import type { TrustList } from '@/core/trust-list/schema';
 import type { Signer } from '@/core/verdict/schema';
 import type { Services } from '@/services/services';
 
-import { yieldToEventLoop, type TaskQueue } from '../task-queue';
+import type { TaskQueue } from '../task-queue';
+import { yieldToEventLoop } from '../yield-control';
 import { readCurrentDocument, readDocument, reverifySource, writeRecord } from './document-files';
 import { loadHistory, saveHistory, sortNewestFirst } from './history-index';
 import { importSource, type ImportRequest } from './import-source';
@@ -43,6 +44,11 @@ export function createDocumentsStore(
   getTrustLists: () => Promise<TrustList[]>,
 ): StoreApi<DocumentsState> {
   const { files, exporter } = services;
+
+  async function removeTransferCopies(): Promise<void> {
+    await exporter.removeSharedCopies();
+    await files.removeIncomingCopies();
+  }
 
   return createStore<DocumentsState>((set, get) => {
     function findEntry(id: string): HistoryEntry | undefined {
@@ -178,16 +184,14 @@ export function createDocumentsStore(
           if (get().openedDocument?.source.id === id) set({ openedDocument: null });
           await setEntries(get().entries.filter(({ source }) => source.id !== id));
           await files.remove(getDocumentDirectory(id));
-          await exporter.removeSharedCopies();
-          await files.removeIncomingCopies();
+          await removeTransferCopies();
         }),
 
       clearHistory: () =>
         queue.run(async () => {
           await files.remove(DOCUMENTS_DIRECTORY);
           set({ entries: [], openedDocument: null, status: 'ready' });
-          await exporter.removeSharedCopies();
-          await files.removeIncomingCopies();
+          await removeTransferCopies();
         }),
     };
   });

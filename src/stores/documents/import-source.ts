@@ -4,7 +4,7 @@ import type { TrustList } from '@/core/trust-list/schema';
 import type { IncomingFile } from '@/services/file-store';
 import type { Services } from '@/services/services';
 
-import { createYieldControl } from '../task-queue';
+import { createYieldControl } from '../yield-control';
 import { readDocument, verifySource, writeContent, writeRecord } from './document-files';
 import { getDocumentDirectory, getSourcePath } from './paths';
 import type { HistoryEntry, StoredDocument } from './schema';

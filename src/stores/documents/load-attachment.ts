@@ -2,7 +2,7 @@ import { detectContentType, getFileType } from '@/core/container/content-type';
 import { unpackAttachment, type AttachmentFailure } from '@/core/invoice/unpack-attachment';
 import type { FileStore } from '@/services/file-store';
 
-import { yieldToEventLoop } from '../task-queue';
+import { yieldToEventLoop } from '../yield-control';
 import { loadInvoiceFile } from './load-invoice-file';
 import { getDerivedFilePath } from './paths';
 import type { StoredDocument } from './schema';

@@ -5,7 +5,7 @@ import { listDirectoryOffsets } from '@/core/image/tiff/directory';
 import { openTiffPage } from '@/core/image/tiff/open-page';
 import type { FileStore } from '@/services/file-store';
 
-import { createYieldControl } from '../task-queue';
+import { createYieldControl } from '../yield-control';
 import { getDerivedFilePath } from './paths';
 
 export interface LoadedImage {

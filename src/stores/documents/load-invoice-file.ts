@@ -3,7 +3,7 @@ import { readInvoiceFileAsync } from '@/core/invoice/read-invoice-file';
 import { decodeXml } from '@/core/xml/decode-xml';
 import type { FileStore } from '@/services/file-store';
 
-import { createYieldControl } from '../task-queue';
+import { createYieldControl } from '../yield-control';
 import { getContentPath } from './paths';
 import type { StoredDocument } from './schema';
 

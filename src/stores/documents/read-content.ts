@@ -2,7 +2,7 @@ import { decodeXml } from '@/core/xml/decode-xml';
 import { indentXml, type XmlLine } from '@/core/xml/indent-xml';
 import type { FileStore } from '@/services/file-store';
 
-import { yieldToEventLoop } from '../task-queue';
+import { yieldToEventLoop } from '../yield-control';
 import { getContentPath, getDerivedFilePath } from './paths';
 import type { StoredDocument } from './schema';
 

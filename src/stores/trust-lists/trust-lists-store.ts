@@ -6,7 +6,8 @@ import { trustListSchema, type TrustList } from '@/core/trust-list/schema';
 import type { BundledTrustListSource, Services } from '@/services/services';
 
 import { parseStoredJson } from '../parse-stored-json';
-import { createYieldControl, type TaskQueue } from '../task-queue';
+import type { TaskQueue } from '../task-queue';
+import { createYieldControl } from '../yield-control';
 
 export const DOWNLOAD_TIMEOUT_MS = 10_000;
 
