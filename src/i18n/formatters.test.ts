@@ -53,7 +53,7 @@ test('formats an amount with a malformed currency as a number', () => {
 });
 
 test('formats a calendar date in the chosen language', () => {
-  expect(createFormatters('it').formatCalendarDate('2027-01-01')).toBe('1 gen 2027');
+  expect(createFormatters('it').formatCalendarDate('2027-01-01')).toBe('1\u00A0gen\u00A02027');
 });
 
 test.each([

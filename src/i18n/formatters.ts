@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import { createNumberFormatters, type NumberFormatters } from './number-formatters';
 
-/** Each `time` is an ISO 8601 instant, shown in the phone's time zone. */
+/** Each `time` is an ISO 8601 instant, shown in the phone's time zone. A date has no-break spaces. */
 export interface Formatters extends NumberFormatters {
-  /** 8 Jan 2027, which a line break in a sentence does not split. */
+  /** 8 Jan 2027 */
   formatDate(time: string): string;
   /** 8 Jan */
   formatDayAndMonth(time: string): string;
@@ -23,18 +23,19 @@ export function createFormatters(language: string): Formatters {
 
   function createDateFormatter(options: Intl.DateTimeFormatOptions): (time: string) => string {
     const format = new Intl.DateTimeFormat(locale, options);
-    return (time) => format.format(new Date(time));
+    return (time) => format.format(new Date(time)).replaceAll(' ', '\u00A0');
   }
 
   const dateOptions = { day: 'numeric', month: 'short', year: 'numeric' } as const;
   const timeOptions = { hour: '2-digit', minute: '2-digit' } as const;
-  const formatBreakableDate = createDateFormatter(dateOptions);
+  const formatDate = createDateFormatter(dateOptions);
+  const formatZonedTime = createDateFormatter({ ...timeOptions, timeZoneName: 'short' });
 
   return {
-    formatDate: (time) => formatBreakableDate(time).replaceAll(' ', '\u00A0'),
+    formatDate,
     formatDayAndMonth: createDateFormatter({ day: 'numeric', month: 'short' }),
     formatTime: createDateFormatter(timeOptions),
-    formatDateTime: createDateFormatter({ ...dateOptions, ...timeOptions, timeZoneName: 'short' }),
+    formatDateTime: (time) => `${formatDate(time)}, ${formatZonedTime(time)}`,
     formatCalendarDate: createDateFormatter({ ...dateOptions, timeZone: 'UTC' }),
     ...createNumberFormatters(locale),
   };

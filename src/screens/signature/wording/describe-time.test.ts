@@ -24,7 +24,7 @@ it.each([
 it('says what a later timestamp proves', async () => {
   const timestamp = timestampWith({ time: '2027-01-09T12:00:00Z' });
   const { caption } = describeSigningTime(await inspectSigner({ signingTime, timestamp }), english);
-  expect(caption).toContain('proves only that the signature existed by 9 Jan 2027');
+  expect(caption).toContain('proves only that the signature existed by 9\u00A0Jan\u00A02027');
 });
 
 it('warns when the timestamp precedes the declared time', async () => {
@@ -35,7 +35,7 @@ it('warns when the timestamp precedes the declared time', async () => {
   );
   expect(findings[0]).toMatchObject({
     status: 'warning',
-    description: expect.stringContaining('already existed on 5 Jan 2027'),
+    description: expect.stringContaining('already existed on 5\u00A0Jan\u00A02027'),
   });
 });
 
