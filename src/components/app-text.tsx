@@ -2,9 +2,7 @@ import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
 
 import { useColors, type ColorName } from '@/theme/colors';
-import { textStyles, type TextVariant } from '@/theme/typography';
-
-export const MAX_FONT_SCALE = 2;
+import { MAX_FONT_SCALE, textStyles, type TextVariant } from '@/theme/typography';
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;

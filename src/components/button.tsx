@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, Pressable, StyleSheet } from 'react-native';
 
 import { useColors, type ColorName } from '@/theme/colors';
-import { BUTTON_HEIGHT, PRESSED_OPACITY, TOUCH_TARGET_SIZE } from '@/theme/layout';
+import { BUTTON_HEIGHT, PRESSED_OPACITY, TOUCH_TARGET_SIZE, useLayoutTraits } from '@/theme/layout';
 
 import { AppText } from './app-text';
 import { Icon, type IconName } from './icon';
@@ -20,6 +20,7 @@ interface ButtonProps {
   label: string;
   onPress?(): void;
   variant?: ButtonVariant;
+  /** Left out with large text, whose label needs the width. */
   icon?: IconName;
   isSmall?: boolean;
   /** Shows a spinner in place of the icon, and ignores presses. */
@@ -39,6 +40,7 @@ export function Button({
   accessibilityLabel,
 }: ButtonProps): ReactElement {
   const colors = useColors();
+  const { hasLargeText } = useLayoutTraits();
   const { foreground, background } = variantColors[variant];
   return (
     <Pressable
@@ -55,7 +57,9 @@ export function Button({
       ]}
     >
       {isBusy && <ActivityIndicator size="small" color={colors[foreground]} aria-hidden />}
-      {!isBusy && icon && <Icon name={icon} size={isSmall ? 16 : 20} color={foreground} />}
+      {!isBusy && !hasLargeText && icon && (
+        <Icon name={icon} size={isSmall ? 16 : 20} color={foreground} />
+      )}
       <AppText
         variant={isSmall ? 'labelStrong' : 'name'}
         color={foreground}

@@ -4,6 +4,8 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useColors } from '@/theme/colors';
 import { CARD_RADIUS, GUTTER } from '@/theme/layout';
 
+import { AppText } from './app-text';
+
 /** A rounded surface for `CardRow` and `ListRow` children, with a separator between rows. */
 export function Card({ style, children, ...viewProps }: ViewProps): ReactElement {
   const colors = useColors();
@@ -17,6 +19,15 @@ export function Card({ style, children, ...viewProps }: ViewProps): ReactElement
 export function CardRow({ style, ...viewProps }: ViewProps): ReactElement {
   const colors = useColors();
   return <View {...viewProps} style={[styles.row, { borderColor: colors.separator }, style]} />;
+}
+
+/** A remark under a card. */
+export function CardNote({ text }: { text: string }): ReactElement {
+  return (
+    <AppText variant="label" color="textSecondary" style={styles.note}>
+      {text}
+    </AppText>
+  );
 }
 
 interface CardSegmentProps {
@@ -52,6 +63,7 @@ const styles = StyleSheet.create({
   // Every row has a top border. The offset clips that of the first row, whichever row it is.
   rows: { marginTop: -SEPARATOR_WIDTH },
   row: { borderTopWidth: SEPARATOR_WIDTH, paddingHorizontal: GUTTER, paddingVertical: 14, gap: 12 },
+  note: { paddingTop: 10, paddingHorizontal: 4 },
   segment: { overflow: 'hidden' },
   firstSegment: { borderTopLeftRadius: CARD_RADIUS, borderTopRightRadius: CARD_RADIUS },
   laterSegment: { borderTopWidth: SEPARATOR_WIDTH },

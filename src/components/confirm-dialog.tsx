@@ -4,12 +4,14 @@ import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useColors } from '@/theme/colors';
-import { GUTTER } from '@/theme/layout';
 
 import { Button } from './button';
 import { DialogModal } from './dialog-modal';
 import { IconTile } from './icon-tile';
 import { StatusMessage } from './status-message';
+
+/** Less than the gutter, so that the dialog covers the screen's own footer. */
+const DIALOG_MARGIN = 8;
 
 interface ConfirmDialogProps {
   title: string;
@@ -36,7 +38,7 @@ export function ConfirmDialog({
         style={[
           styles.scrim,
           { backgroundColor: colors.scrim },
-          { paddingTop: insets.top + GUTTER, paddingBottom: insets.bottom + GUTTER },
+          { paddingTop: insets.top + DIALOG_MARGIN, paddingBottom: insets.bottom + DIALOG_MARGIN },
         ]}
       >
         <Pressable accessible={false} style={StyleSheet.absoluteFill} onPress={onCancel} />
@@ -57,6 +59,11 @@ export function ConfirmDialog({
 }
 
 const styles = StyleSheet.create({
-  scrim: { flex: 1, justifyContent: 'flex-end', alignItems: 'center', paddingHorizontal: GUTTER },
+  scrim: {
+    flex: 1,
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    paddingHorizontal: DIALOG_MARGIN,
+  },
   dialog: { flexShrink: 1, width: '100%', maxWidth: 440, gap: 4, padding: 12, borderRadius: 32 },
 });

@@ -10,9 +10,9 @@ export function DialogModal({
   const isScreenFocused = useIsFocused();
 
   // An incoming file opens another screen, and the dialog must not stay on top of it.
-  const cancel = useEffectEvent(onCancel);
+  const cancelDialog = useEffectEvent(onCancel);
   useEffect(() => {
-    if (!isScreenFocused) cancel();
+    if (!isScreenFocused) cancelDialog();
   }, [isScreenFocused]);
 
   return (

@@ -1,10 +1,11 @@
 import { setStringAsync } from 'expo-clipboard';
 import { Children, useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useLayoutTraits } from '@/theme/layout';
 
+import { announceMessage } from './announce-message';
 import { AppText } from './app-text';
 import { IconButton } from './icon-button';
 
@@ -23,7 +24,7 @@ export interface FieldProps {
 export function Field({ label, value, isCode, copyText }: FieldProps): ReactElement {
   return (
     <View style={styles.field}>
-      <View style={styles.texts}>
+      <View accessible style={styles.texts}>
         <AppText variant="label" color="textSecondary">
           {label}
         </AppText>
@@ -63,7 +64,7 @@ function CopyButton({ label, text }: { label: string; text: string }): ReactElem
   async function copyToClipboard(): Promise<void> {
     await setStringAsync(text);
     setIsCopied(true);
-    AccessibilityInfo.announceForAccessibility(t('copied'));
+    announceMessage(t('copied'));
   }
 
   return (

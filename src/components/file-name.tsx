@@ -1,24 +1,44 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useLayoutTraits } from '@/theme/layout';
+
 import { AppText, type AppTextProps } from './app-text';
 
-const EXTENSIONS_PATTERN = /(\.[a-z][a-z0-9]{1,3}){1,3}$/i;
+/** The extensions, with a short last word such as the number that tells FatturaPA files apart. */
+const SUFFIX_PATTERN = /([ _-][a-z0-9]{1,5})?(\.[a-z][a-z0-9]{1,3}){1,3}$/i;
 
-/** A file name on one line. A long name shortens before its extensions, which stay visible. */
-export function FileName({ name, ...textProps }: AppTextProps & { name: string }): ReactElement {
-  const extensions = EXTENSIONS_PATTERN.exec(name)?.[0] ?? '';
-  return (
-    <View accessible aria-label={name} style={styles.row}>
-      <AppText {...textProps} numberOfLines={1} style={styles.stem}>
-        {name.slice(0, name.length - extensions.length)}
+interface FileNameProps extends AppTextProps {
+  name: string;
+  /** Keeps the name on one line with large text too, where it otherwise wraps. */
+  isSingleLine?: boolean;
+}
+
+/** A long name shortens in the middle, so that its end stays visible. */
+export function FileName({ name, isSingleLine, role, ...textProps }: FileNameProps): ReactElement {
+  const { hasLargeText } = useLayoutTraits();
+  if (hasLargeText && !isSingleLine) {
+    return (
+      <AppText {...textProps} role={role}>
+        {name}
       </AppText>
-      <AppText {...textProps}>{extensions}</AppText>
+    );
+  }
+  const suffix = SUFFIX_PATTERN.exec(name)?.[0] ?? '';
+  return (
+    <View accessible role={role} aria-label={name} style={styles.row}>
+      <AppText {...textProps} numberOfLines={1} style={styles.prefix}>
+        {name.slice(0, name.length - suffix.length)}
+      </AppText>
+      <AppText {...textProps} style={styles.suffix}>
+        {suffix}
+      </AppText>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', maxWidth: '100%' },
-  stem: { flexShrink: 1 },
+  prefix: { flexShrink: 1 },
+  suffix: { flexShrink: 0 },
 });

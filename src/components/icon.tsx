@@ -16,3 +16,8 @@ export function Icon({ name, size = 20, color = 'text' }: IconProps): ReactEleme
   const colors = useColors();
   return <Ionicons name={name} size={size} color={colors[color]} aria-hidden />;
 }
+
+/** Ends a row that opens another screen. */
+export function Chevron(): ReactElement {
+  return <Icon name="chevron-forward" size={18} color="textSecondary" />;
+}

@@ -3,6 +3,7 @@ import { Pressable, StyleSheet, View, type PressableProps } from 'react-native';
 
 import { useColors, type ColorName } from '@/theme/colors';
 import { GUTTER } from '@/theme/layout';
+import { REDUCED_MAX_FONT_SCALE } from '@/theme/typography';
 
 import { AppText } from './app-text';
 import { SEPARATOR_WIDTH } from './card';
@@ -41,7 +42,11 @@ export function ListRow({
         )}
       </View>
       {value !== undefined && (
-        <AppText variant="paragraph" color="textSecondary" maxFontSizeMultiplier={1.3}>
+        <AppText
+          variant="paragraph"
+          color="textSecondary"
+          maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}
+        >
           {value}
         </AppText>
       )}

@@ -12,8 +12,8 @@ import { StatusMessage } from './status-message';
 export function LoadingMessage({ label }: { label: string }): ReactElement {
   const colors = useColors();
   return (
-    <View style={styles.loading}>
-      <ActivityIndicator color={colors.accent} />
+    <View accessible role="progressbar" aria-label={label} style={styles.loading}>
+      <ActivityIndicator color={colors.accent} aria-hidden />
       <AppText color="textSecondary" isCentered>
         {label}
       </AppText>

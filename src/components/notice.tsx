@@ -1,8 +1,9 @@
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { toneColors, useColors, type Tone } from '@/theme/colors';
 
+import { announceMessage } from './announce-message';
 import { AppText } from './app-text';
 import { Icon, type IconName } from './icon';
 
@@ -19,11 +20,11 @@ export function Notice({ tone, icon, title, description }: NoticeProps): ReactEl
   const { foreground, background } = toneColors[tone];
 
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+    announceMessage([title, description].filter(Boolean).join('. '));
+  }, [title, description]);
 
   return (
-    <View style={[styles.notice, { backgroundColor: colors[background] }]}>
+    <View accessible style={[styles.notice, { backgroundColor: colors[background] }]}>
       <Icon name={icon} size={18} color={foreground} />
       <View style={styles.texts}>
         <AppText variant="labelStrong" color={foreground}>

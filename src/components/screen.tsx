@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useColors } from '@/theme/colors';
 import { columnStyle, GUTTER, TOUCH_TARGET_SIZE } from '@/theme/layout';
+import { REDUCED_MAX_FONT_SCALE } from '@/theme/typography';
 
 import { AppText } from './app-text';
 import { IconButton } from './icon-button';
@@ -59,7 +60,12 @@ export function ScreenHeader({ navigation, title, trailing }: ScreenHeaderProps)
       </View>
       <View style={styles.headerTitle}>
         {typeof title === 'string' ? (
-          <AppText role="heading" variant="name" isCentered>
+          <AppText
+            role="heading"
+            variant="name"
+            maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}
+            isCentered
+          >
             {title}
           </AppText>
         ) : (
@@ -73,7 +79,12 @@ export function ScreenHeader({ navigation, title, trailing }: ScreenHeaderProps)
 
 export function ScreenTitle({ title }: { title: string }): ReactElement {
   return (
-    <AppText role="heading" variant="title" maxFontSizeMultiplier={1.3} style={styles.title}>
+    <AppText
+      role="heading"
+      variant="title"
+      maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}
+      style={styles.title}
+    >
       {title}
     </AppText>
   );
@@ -92,9 +103,18 @@ export function ScreenBody({ children }: PropsWithChildren): ReactElement {
   );
 }
 
-/** The actions that stay at the bottom of a screen. */
+/** The actions that stay at the bottom of a screen. They scroll when large text overflows them. */
 export function ScreenFooter({ children }: PropsWithChildren): ReactElement {
-  return <View style={[columnStyle, styles.footer]}>{children}</View>;
+  return (
+    <ScrollView
+      style={styles.footer}
+      contentContainerStyle={[columnStyle, styles.footerContent]}
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+    >
+      {children}
+    </ScrollView>
+  );
 }
 
 const styles = StyleSheet.create({
@@ -103,5 +123,6 @@ const styles = StyleSheet.create({
   headerTitle: { flex: 1, alignItems: 'center' },
   title: { paddingBottom: 12 },
   body: { flexGrow: 1, paddingBottom: GUTTER },
-  footer: { gap: 8, paddingVertical: 12 },
+  footer: { flexGrow: 0, flexShrink: 0, maxHeight: '60%' },
+  footerContent: { gap: 8, paddingVertical: 12 },
 });

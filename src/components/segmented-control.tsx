@@ -3,6 +3,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 
 import { useColors } from '@/theme/colors';
 import { PRESSED_OPACITY, TOUCH_TARGET_SIZE } from '@/theme/layout';
+import { REDUCED_MAX_FONT_SCALE } from '@/theme/typography';
 
 import { AppText } from './app-text';
 
@@ -41,7 +42,7 @@ export function SegmentedControl<Value extends string>({
               <AppText
                 variant={isSelected ? 'bodyStrong' : 'body'}
                 color={isSelected ? 'text' : 'textSecondary'}
-                maxFontSizeMultiplier={1.3}
+                maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}
                 numberOfLines={1}
                 adjustsFontSizeToFit
               >

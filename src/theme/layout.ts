@@ -20,20 +20,23 @@ export const columnStyle: ViewStyle = {
 };
 
 export interface LayoutTraits {
-  /** Fixed parts, such as the banner, then scroll with the content. */
   hasLargeText: boolean;
   /** Side-by-side parts then stack. True for large text and for narrow phones. */
   isCompact: boolean;
   /** True for a phone in landscape. */
   isShort: boolean;
+  /** False for large text and for a short window, where a banner scrolls with the content. */
+  isBannerFixed: boolean;
 }
 
 export function useLayoutTraits(): LayoutTraits {
   const { width, height, fontScale } = useWindowDimensions();
   const hasLargeText = fontScale >= LARGE_FONT_SCALE;
+  const isShort = height < SHORT_HEIGHT;
   return {
     hasLargeText,
     isCompact: hasLargeText || width < NARROW_WIDTH,
-    isShort: height < SHORT_HEIGHT,
+    isShort,
+    isBannerFixed: !hasLargeText && !isShort,
   };
 }

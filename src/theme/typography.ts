@@ -5,6 +5,10 @@ import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { IBMPlexMono_400Regular } from '@expo-google-fonts/ibm-plex-mono/400Regular';
 import type { TextStyle } from 'react-native';
 
+export const MAX_FONT_SCALE = 2;
+/** For large titles, and for text in a bar or control that does not scroll away. */
+export const REDUCED_MAX_FONT_SCALE = 1.3;
+
 export const fontAssets = {
   Inter_400Regular,
   Inter_500Medium,

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { Badge } from '@/components/badge';
-import { Card } from '@/components/card';
+import { Card, CardNote } from '@/components/card';
 import { IconTile } from '@/components/icon-tile';
 import { FailureMessage, LoadingMessage } from '@/components/load-status';
 import { Screen, ScreenBody, ScreenHeader } from '@/components/screen';
@@ -74,11 +74,7 @@ function CertificateBody({ entry }: { entry: ChainCertificate }): ReactElement {
               <FieldsRow key={index} fields={fields} />
             ))}
           </Card>
-          {note !== undefined && (
-            <AppText variant="label" color="textSecondary" style={styles.note}>
-              {note}
-            </AppText>
-          )}
+          {note !== undefined && <CardNote text={note} />}
         </View>
       ))}
     </>
@@ -95,5 +91,4 @@ const styles = StyleSheet.create({
     gap: 6,
     width: '100%',
   },
-  note: { paddingTop: 8, paddingHorizontal: 4 },
 });

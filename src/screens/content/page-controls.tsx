@@ -6,6 +6,7 @@ import { AppText } from '@/components/app-text';
 import { IconButton } from '@/components/icon-button';
 import { useColors } from '@/theme/colors';
 import { BUTTON_HEIGHT, useLayoutTraits } from '@/theme/layout';
+import { REDUCED_MAX_FONT_SCALE } from '@/theme/typography';
 
 interface PageControlsProps {
   /** Starts at 1. */
@@ -46,7 +47,7 @@ export function PageControls({
         aria-live="polite"
         variant="bodyStrong"
         color="textSecondary"
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}
         isTabular
       >
         {`${pageNumber} / ${pageCount}`}

@@ -1,16 +1,16 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, TextInput, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AppText, MAX_FONT_SCALE } from '@/components/app-text';
+import { AppText } from '@/components/app-text';
+import { AppTextInput } from '@/components/app-text-input';
 import { Button } from '@/components/button';
 import { DialogModal } from '@/components/dialog-modal';
 import { IconButton } from '@/components/icon-button';
 import { Notice } from '@/components/notice';
 import { useColors } from '@/theme/colors';
 import { BUTTON_HEIGHT, GUTTER } from '@/theme/layout';
-import { textStyles } from '@/theme/typography';
 
 interface PasswordDialogProps {
   /** The last password that did not open the PDF. */
@@ -58,7 +58,7 @@ export function PasswordDialog({
                 },
               ]}
             >
-              <TextInput
+              <AppTextInput
                 aria-label={t('pdf.password.label')}
                 value={password}
                 onChangeText={setPassword}
@@ -66,12 +66,9 @@ export function PasswordDialog({
                 submitBehavior="submit"
                 secureTextEntry={!isVisible}
                 autoFocus
-                autoCapitalize="none"
                 autoComplete="off"
-                autoCorrect={false}
                 returnKeyType="go"
-                maxFontSizeMultiplier={MAX_FONT_SCALE}
-                style={[styles.input, { color: colors.text }]}
+                style={styles.input}
               />
               <IconButton
                 icon={isVisible ? 'eye-off-outline' : 'eye-outline'}
@@ -115,15 +112,7 @@ const styles = StyleSheet.create({
     borderRadius: 14,
     borderWidth: 1.5,
   },
-  input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: BUTTON_HEIGHT,
-    fontFamily: textStyles.paragraph.fontFamily,
-    fontSize: 16,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
-  },
+  input: { minHeight: BUTTON_HEIGHT },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, marginTop: 4 },
   action: { flexGrow: 1, minWidth: '45%' },
 });

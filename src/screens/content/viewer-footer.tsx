@@ -16,12 +16,13 @@ export function ViewerFooter({ pageControls, onExport }: ViewerFooterProps): Rea
   const { isCompact, isShort } = useLayoutTraits();
 
   // A short window has no height to spare, and the screen's header has an Export button too.
-  if (isShort)
+  if (isShort) {
     return pageControls ? (
       <View style={[columnStyle, styles.floating]}>
         <View style={styles.inset}>{pageControls}</View>
       </View>
     ) : null;
+  }
   if (!pageControls && !onExport) return null;
   return (
     <ScreenFooter>

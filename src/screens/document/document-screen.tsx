@@ -46,7 +46,7 @@ interface DocumentTabsProps {
 function DocumentTabs({ document, requestedTab }: DocumentTabsProps): ReactElement {
   const { t } = useTranslation(['document', 'common']);
   const router = useRouter();
-  const { hasLargeText, isShort } = useLayoutTraits();
+  const { isBannerFixed } = useLayoutTraits();
   const { id } = document.source;
   const { invoice, innerMime } = document.inspection;
 
@@ -60,7 +60,6 @@ function DocumentTabs({ document, requestedTab }: DocumentTabsProps): ReactEleme
       <VerdictBanner document={document} onPress={() => selectTab('signature')} />
     </View>
   );
-  const isBannerFixed = !hasLargeText && !isShort;
   const tabHeader = isBannerFixed ? null : banner;
 
   return (

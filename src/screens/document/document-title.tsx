@@ -8,11 +8,9 @@ import type { InvoiceSummary } from '@/core/invoice/summary-schema';
 import { useFormatters } from '@/i18n/formatters';
 import { getContentName } from '@/stores/documents/content-name';
 import type { StoredDocument } from '@/stores/documents/schema';
+import { REDUCED_MAX_FONT_SCALE } from '@/theme/typography';
 
 import { useInvoiceFormat } from '../invoice/invoice-format';
-
-/** The header stays on screen, so its text grows less than the content's. */
-const MAX_HEADER_FONT_SCALE = 1.3;
 
 export function DocumentTitle({ document }: { document: StoredDocument }): ReactElement {
   const { invoice } = document.inspection;
@@ -37,9 +35,11 @@ function FileTitle({
   return (
     <>
       <FileName
+        role="heading"
+        isSingleLine
         name={getContentName(source.fileName, innerMime)}
         variant="name"
-        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+        maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}
       />
       <Subtitle text={`${describeFormat()} · ${formatFileSize(source.sourceSize)}`} />
     </>
@@ -56,7 +56,7 @@ function InvoiceTitle({ invoice }: { invoice: InvoiceSummary }): ReactElement {
       <AppText
         role="heading"
         variant="name"
-        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+        maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}
         numberOfLines={1}
         ellipsizeMode="middle"
       >
@@ -74,7 +74,7 @@ function Subtitle({ text }: { text: string }): ReactElement {
     <AppText
       variant="label"
       color="textSecondary"
-      maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+      maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}
       numberOfLines={2}
       isCentered
     >

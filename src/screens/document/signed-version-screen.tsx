@@ -61,21 +61,20 @@ interface SignedVersionProps {
 
 function SignedVersion({ document, length, notice }: SignedVersionProps): ReactElement {
   const { files } = useServices();
-  const { hasLargeText, isShort } = useLayoutTraits();
+  const { isBannerFixed } = useLayoutTraits();
   const state = useAsync(
     useCallback(() => writeSignedVersion(files, document, length), [files, document, length]),
   );
   if (state.status !== 'ready') return <ReadStatus state={state} />;
 
-  const isNoticeFixed = !hasLargeText && !isShort;
   return (
     <>
-      {isNoticeFixed && notice}
+      {isBannerFixed && notice}
       <ContentViewer
         documentId={document.source.id}
         path={state.value}
         mimeType={PDF_MIME}
-        header={isNoticeFixed ? null : notice}
+        header={isBannerFixed ? null : notice}
       />
     </>
   );

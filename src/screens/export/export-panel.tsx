@@ -1,10 +1,9 @@
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
-import { Card, CardRow } from '@/components/card';
+import { Card, CardNote, CardRow } from '@/components/card';
 import { getContentIcon } from '@/components/content-icon';
 import { Field, FieldGrid } from '@/components/field';
 import { IconTile } from '@/components/icon-tile';
@@ -22,14 +21,14 @@ import { useExport } from './use-export';
 interface ExportPanelProps {
   document: StoredDocument;
   /** Opens the save dialog without a tap, as after a purchase. */
-  savesAtOnce: boolean;
+  shouldSaveOnMount: boolean;
   wasRestored: boolean;
   onEntitlementLost(): void;
 }
 
 export function ExportPanel({
   document,
-  savesAtOnce,
+  shouldSaveOnMount,
   wasRestored,
   onEntitlementLost,
 }: ExportPanelProps): ReactElement {
@@ -41,8 +40,8 @@ export function ExportPanel({
 
   const saveDocument = useEffectEvent(() => exportDocument('saveFile'));
   useEffect(() => {
-    if (savesAtOnce) void saveDocument();
-  }, [savesAtOnce]);
+    if (shouldSaveOnMount) void saveDocument();
+  }, [shouldSaveOnMount]);
 
   return (
     <>
@@ -72,11 +71,7 @@ export function ExportPanel({
           </CardRow>
           <PlanRow documentHash={inspection.innerSha256} />
         </Card>
-        {inspection.nestingDepth > 0 && (
-          <AppText variant="label" color="textSecondary" style={styles.note}>
-            {t('envelopeNote')}
-          </AppText>
-        )}
+        {inspection.nestingDepth > 0 && <CardNote text={t('envelopeNote')} />}
       </ScreenBody>
       <ScreenFooter>
         {status === 'idle' && wasRestored && <StoreNotice outcome="restored" />}
@@ -108,5 +103,3 @@ export function ExportPanel({
     </>
   );
 }
-
-const styles = StyleSheet.create({ note: { paddingTop: 10, paddingHorizontal: 4 } });

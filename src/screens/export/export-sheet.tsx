@@ -1,12 +1,12 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { useTranslation } from 'react-i18next';
 
+import { LoadingMessage } from '@/components/load-status';
 import { Screen, ScreenHeader } from '@/components/screen';
 import type { StoredDocument } from '@/stores/documents/schema';
 import { useDocument } from '@/stores/documents/use-document';
 import { useEntitlementStore } from '@/stores/stores-context';
-import { useColors } from '@/theme/colors';
 
 import { Paywall } from '../paywall/paywall';
 import { ExportPanel } from './export-panel';
@@ -27,7 +27,7 @@ export function ExportSheet(): ReactElement {
 
   return (
     <Screen isSheet>
-      {state.status === 'ready' ? <ExportSteps document={state.document} /> : <Waiting />}
+      {state.status === 'ready' ? <ExportSteps document={state.document} /> : <LoadingStep />}
     </Screen>
   );
 }
@@ -45,26 +45,24 @@ function ExportSteps({ document }: { document: StoredDocument }): ReactElement {
     );
   }, [checkExportAllowed, innerSha256]);
 
-  if (step === 'checking') return <Waiting />;
+  if (step === 'checking') return <LoadingStep />;
   if (step === 'paywall') return <Paywall document={document} onUnlock={setStep} />;
   return (
     <ExportPanel
       document={document}
-      savesAtOnce={step === 'purchased'}
+      shouldSaveOnMount={step === 'purchased'}
       wasRestored={step === 'restored'}
       onEntitlementLost={() => setStep('paywall')}
     />
   );
 }
 
-function Waiting(): ReactElement {
-  const colors = useColors();
+function LoadingStep(): ReactElement {
+  const { t } = useTranslation('document');
   return (
     <>
       <ScreenHeader navigation="close" />
-      <ActivityIndicator size="large" color={colors.accent} style={styles.spinner} />
+      <LoadingMessage label={t('loading')} />
     </>
   );
 }
-
-const styles = StyleSheet.create({ spinner: { flex: 1 } });

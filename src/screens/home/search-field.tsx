@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { MAX_FONT_SCALE } from '@/components/app-text';
+import { AppTextInput } from '@/components/app-text-input';
 import { Icon } from '@/components/icon';
 import { IconButton } from '@/components/icon-button';
 import { useColors } from '@/theme/colors';
-import { TOUCH_TARGET_SIZE } from '@/theme/layout';
-import { textStyles } from '@/theme/typography';
+import { TOUCH_TARGET_SIZE, useLayoutTraits } from '@/theme/layout';
 
 interface SearchFieldProps {
   query: string;
@@ -17,21 +16,17 @@ interface SearchFieldProps {
 export function SearchField({ query, onChangeQuery }: SearchFieldProps): ReactElement {
   const { t } = useTranslation('home');
   const colors = useColors();
+  const { hasLargeText } = useLayoutTraits();
   return (
     <View style={[styles.field, { backgroundColor: colors.fill }]}>
       <Icon name="search" size={19} color="textSecondary" />
-      <TextInput
+      <AppTextInput
         role="searchbox"
         aria-label={t('search.placeholder')}
-        placeholder={t('search.placeholder')}
-        placeholderTextColor={colors.textSecondary}
+        placeholder={t(hasLargeText ? 'search.shortPlaceholder' : 'search.placeholder')}
         value={query}
         onChangeText={onChangeQuery}
-        autoCapitalize="none"
-        autoCorrect={false}
         returnKeyType="search"
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
-        style={[styles.input, { color: colors.text }]}
       />
       {query !== '' && (
         <IconButton
@@ -53,14 +48,5 @@ const styles = StyleSheet.create({
     gap: 8,
     paddingLeft: 14,
     borderRadius: TOUCH_TARGET_SIZE / 2,
-  },
-  input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: TOUCH_TARGET_SIZE,
-    fontFamily: textStyles.paragraph.fontFamily,
-    fontSize: 16,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
   },
 });

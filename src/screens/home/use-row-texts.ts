@@ -6,9 +6,11 @@ import type { HistoryEntry } from '@/stores/documents/schema';
 
 import type { HistorySection } from './history-items';
 
-interface RowTexts {
-  /** The supplier and total of an invoice, else the signers. */
-  summary: string;
+export interface RowTexts {
+  /** The supplier of an invoice, else the signers. */
+  party: string;
+  /** The total of an invoice, or the number of invoices in the file. */
+  invoiceDetail: string | null;
   openedTime: string;
 }
 
@@ -17,12 +19,11 @@ export function useRowTexts(entry: HistoryEntry, section: HistorySection): RowTe
   const { formatAmount, formatDate, formatDayAndMonth, formatTime } = useFormatters();
   const { getCurrentTime } = useServices();
 
-  function getInvoiceSummary(): string {
-    if (!entry.invoice) return '';
-    const { supplierName, invoiceCount, total, currency } = entry.invoice;
-    const amount = total && formatAmount(total, currency);
-    const detail = invoiceCount > 1 ? t('row.invoiceCount', { count: invoiceCount }) : amount;
-    return [supplierName, detail].filter(Boolean).join(' · ');
+  function getInvoiceDetail(): string | null {
+    if (!entry.invoice) return null;
+    const { invoiceCount, total, currency } = entry.invoice;
+    if (invoiceCount > 1) return t('row.invoiceCount', { count: invoiceCount });
+    return total && formatAmount(total, currency);
   }
 
   function getSignerSummary(): string {
@@ -39,5 +40,9 @@ export function useRowTexts(entry: HistoryEntry, section: HistorySection): RowTe
     return isThisYear ? formatDayAndMonth(importedAt) : formatDate(importedAt);
   }
 
-  return { summary: getInvoiceSummary() || getSignerSummary(), openedTime: getOpenedTime() };
+  return {
+    party: entry.invoice?.supplierName || getSignerSummary(),
+    invoiceDetail: getInvoiceDetail(),
+    openedTime: getOpenedTime(),
+  };
 }

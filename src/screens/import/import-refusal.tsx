@@ -1,8 +1,9 @@
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { announceMessage } from '@/components/announce-message';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import type { IconName } from '@/components/icon';
@@ -47,7 +48,7 @@ export function ImportRefusal({
 
   useEffect(() => {
     void notificationAsync(NotificationFeedbackType.Error);
-    AccessibilityInfo.announceForAccessibility(title);
+    announceMessage(title);
   }, [title]);
 
   return (

@@ -14,6 +14,7 @@ import {
 import type { StoredDocument } from '@/stores/documents/schema';
 import { useDocument } from '@/stores/documents/use-document';
 import { useAsync } from '@/stores/use-async';
+import { REDUCED_MAX_FONT_SCALE } from '@/theme/typography';
 
 import { ContentViewer } from '../content/content-viewer';
 import { ReadStatus, ViewerStatus } from '../content/viewer-status';
@@ -74,7 +75,18 @@ function AttachmentLoader({
 
   return (
     <>
-      <ScreenHeader navigation="back" title={<FileName name={name} variant="name" />} />
+      <ScreenHeader
+        navigation="back"
+        title={
+          <FileName
+            role="heading"
+            isSingleLine
+            name={name}
+            variant="name"
+            maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}
+          />
+        }
+      />
       {state.status === 'ready' ? (
         <AttachmentBody
           documentId={documentId}

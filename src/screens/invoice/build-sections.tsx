@@ -5,10 +5,11 @@ import type { Invoice, InvoiceFile } from '@/core/invoice/model';
 import { getAttachmentSize } from '@/core/invoice/unpack-attachment';
 
 import type { Section } from './card-list';
-import { DetailGroupView, DisclosureRow } from './details';
+import { DetailGroupView } from './details';
+import { DisclosureRow } from './disclosure-row';
 import { CreditNoteBanner, DocumentRow } from './document-row';
 import { FileRow } from './file-row';
-import type { InvoiceFormat } from './invoice-format';
+import { joinParts, type InvoiceFormat } from './invoice-format';
 import { InvoiceSelector } from './invoice-selector';
 import { LineColumnTitles, LineRow } from './line-row';
 import { PartyRow } from './party-row';
@@ -123,7 +124,7 @@ function buildDocumentRows(invoice: Invoice, context: SectionContext): ReactElem
     mainRow,
     <DisclosureRow
       title={t('document.references')}
-      subtitle={[...groupNames].map((name) => t(`groups.${name}`)).join(' · ')}
+      subtitle={joinParts([...groupNames].map((name) => t(`groups.${name}`)))}
       isExpanded={isExpanded}
       onPress={() => context.toggleSection('document')}
     />,

@@ -8,7 +8,7 @@ import type { Invoice } from '@/core/invoice/model';
 import { useColors } from '@/theme/colors';
 import { CARD_RADIUS } from '@/theme/layout';
 
-import { FieldList } from './details';
+import { FieldList } from './field-list';
 import { useInvoiceFormat } from './invoice-format';
 import { rowStyles } from './row-styles';
 

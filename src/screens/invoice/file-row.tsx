@@ -3,7 +3,7 @@ import { Pressable, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { FileName } from '@/components/file-name';
-import { Icon } from '@/components/icon';
+import { Chevron } from '@/components/icon';
 import { IconTile } from '@/components/icon-tile';
 import { useFormatters } from '@/i18n/formatters';
 import { useColors } from '@/theme/colors';
@@ -46,7 +46,7 @@ export function FileRow({ name, description, size, onPress }: FileRowProps): Rea
           {caption}
         </AppText>
       </View>
-      <Icon name="chevron-forward" size={18} color="textSecondary" />
+      <Chevron />
     </Pressable>
   );
 }

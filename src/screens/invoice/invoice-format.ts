@@ -82,6 +82,7 @@ export function useInvoiceFormat(): InvoiceFormat {
   };
 }
 
+/** The no-break space keeps a separator from starting a line. */
 export function joinParts(parts: (string | null | false | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
+  return parts.filter(Boolean).join('\u00A0· ');
 }

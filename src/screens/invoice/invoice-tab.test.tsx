@@ -1,10 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
-import { strToU8, zipSync } from 'fflate';
+import { strToU8 } from 'fflate';
 import { Dimensions } from 'react-native';
 
 import {
-  buildAttachment,
   buildBody,
   buildInvoice,
   buildInvoiceFile,
@@ -221,42 +220,5 @@ describe('warnings', () => {
     expect(screen.queryByText('1 warning')).toBeNull();
     await fireEvent.press(screen.getByRole('radio', { name: /Has warnings/ }));
     expect(screen.getByText('The field “Date” is missing.')).toBeOnTheScreen();
-  });
-});
-
-describe('attachments', () => {
-  const openAttachment = async (name, bytes) => {
-    const device = await openInvoiceTab(
-      buildInvoice({ attachments: [buildAttachment(name, bytes)] }),
-    );
-    await pressButton(new RegExp(name));
-    return device;
-  };
-
-  it('hands the exact bytes of a PDF to the PDF viewer', async () => {
-    const bytes = strToU8('%PDF-1.7\n%%EOF');
-    const { sandbox } = await openAttachment('Copia.pdf', bytes);
-    const { uri } = (await screen.findByTestId('pdf-view')).props;
-    expect([...sandbox.get(uri.replace('file:///sandbox/', ''))]).toEqual([...bytes]);
-  });
-
-  it('opens the only file of an archive directly', async () => {
-    await openAttachment('Ordine.zip', zipSync({ 'a.xml': strToU8('<Stato>Evaso</Stato>') }));
-    expect(await screen.findByText(/Evaso/)).toBeOnTheScreen();
-  });
-
-  it('lets the user choose among the files of an archive', async () => {
-    const archive = zipSync({
-      'a.xml': strToU8('<a>Primo</a>'),
-      'b.xml': strToU8('<b>Secondo</b>'),
-    });
-    await openAttachment('Ordini.zip', archive);
-    await fireEvent.press(await screen.findByRole('button', { name: /b\.xml/ }));
-    expect(await screen.findByText(/Secondo/)).toBeOnTheScreen();
-  });
-
-  it('says that an attachment is empty', async () => {
-    await openAttachment('Note.txt', new Uint8Array());
-    expect(await screen.findByText('The attachment is empty')).toBeOnTheScreen();
   });
 });

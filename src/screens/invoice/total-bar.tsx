@@ -5,13 +5,12 @@ import { AppText } from '@/components/app-text';
 import type { Invoice } from '@/core/invoice/model';
 import { useColors } from '@/theme/colors';
 import { CARD_RADIUS, GUTTER } from '@/theme/layout';
+import { REDUCED_MAX_FONT_SCALE } from '@/theme/typography';
 
 import { joinParts, useInvoiceFormat, type InvoiceFormat } from './invoice-format';
 import { hasCalculatedTotal } from './total-entries';
 
 /** The bar does not scroll, so its text grows less. The Total section repeats it at full size. */
-const MAX_FONT_SCALE = 1.3;
-
 export function TotalBar({ invoice }: { invoice: Invoice }): ReactElement {
   const format = useInvoiceFormat();
   const colors = useColors();
@@ -34,11 +33,15 @@ export function TotalBar({ invoice }: { invoice: Invoice }): ReactElement {
       ]}
     >
       <View style={styles.texts}>
-        <AppText variant="bodyStrong" color={color} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        <AppText variant="bodyStrong" color={color} maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}>
           {title}
         </AppText>
         {caption !== '' && (
-          <AppText variant="label" color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          <AppText
+            variant="label"
+            color="textSecondary"
+            maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}
+          >
             {caption}
           </AppText>
         )}
@@ -47,7 +50,7 @@ export function TotalBar({ invoice }: { invoice: Invoice }): ReactElement {
         variant="heading"
         color={total === null ? 'warning' : color}
         isTabular
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}
       >
         {amount}
       </AppText>

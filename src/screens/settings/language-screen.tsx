@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { AppText } from '@/components/app-text';
-import { Card } from '@/components/card';
+import { Card, CardNote } from '@/components/card';
 import { Icon } from '@/components/icon';
 import { IconTile, ROW_TILE_SIZE } from '@/components/icon-tile';
 import { ListRow } from '@/components/list-row';
@@ -43,12 +41,8 @@ export function LanguageScreen(): ReactElement {
             />
           ))}
         </Card>
-        <AppText variant="label" color="textSecondary" style={styles.note}>
-          {t('language.note')}
-        </AppText>
+        <CardNote text={t('language.note')} />
       </ScreenBody>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ note: { paddingTop: 10, paddingHorizontal: 4 } });

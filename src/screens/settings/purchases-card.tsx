@@ -38,6 +38,7 @@ export function PurchasesCard(): ReactElement {
         title={t('store.restore')}
         leading={<IconTile icon="refresh" size={ROW_TILE_SIZE} />}
         trailing={status === 'restoring' && <ActivityIndicator color={colors.accent} />}
+        aria-busy={status === 'restoring'}
         disabled={status === 'restoring'}
         onPress={restorePurchases}
       />

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { Card } from '@/components/card';
-import { Icon } from '@/components/icon';
+import { Chevron } from '@/components/icon';
 import { IconTile, ROW_TILE_SIZE } from '@/components/icon-tile';
 import { ListRow } from '@/components/list-row';
 import { Screen, ScreenBody, ScreenHeader, ScreenTitle } from '@/components/screen';
@@ -24,7 +24,6 @@ export function SettingsScreen(): ReactElement {
   const { appVersion } = useServices();
   const language = useSettingsStore((state) => state.language);
   const trustListEntries = useTrustListsStore((state) => state.entries);
-  const chevron = <Icon name="chevron-forward" size={18} color="textSecondary" />;
 
   return (
     <Screen>
@@ -36,7 +35,7 @@ export function SettingsScreen(): ReactElement {
             title={t('language.title')}
             leading={<IconTile icon="language" size={ROW_TILE_SIZE} />}
             value={language === 'system' ? t('language.system') : LANGUAGE_NAMES[language]}
-            trailing={chevron}
+            trailing={<Chevron />}
             onPress={() => router.navigate('/settings/language')}
           />
         </Card>
@@ -56,7 +55,7 @@ export function SettingsScreen(): ReactElement {
           <ListRow
             title={t('privacy.title')}
             leading={<IconTile icon="lock-closed" size={ROW_TILE_SIZE} />}
-            trailing={chevron}
+            trailing={<Chevron />}
             onPress={() => router.navigate('/settings/privacy')}
           />
           <ClearHistoryRow />

@@ -5,7 +5,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { CardRow } from '@/components/card';
-import { Icon } from '@/components/icon';
+import { Chevron } from '@/components/icon';
 import { IconTile, ROW_TILE_SIZE } from '@/components/icon-tile';
 import type { Signer } from '@/core/verdict/schema';
 import { useColors } from '@/theme/colors';
@@ -84,7 +84,7 @@ function ChainLink({ entry, isFirst, isLast, onOpen }: ChainLinkProps): ReactEle
       style={({ pressed }) => [styles.link, pressed && { backgroundColor: colors.fill }]}
     >
       {content}
-      <Icon name="chevron-forward" size={18} color="textSecondary" />
+      <Chevron />
     </Pressable>
   );
 }

@@ -2,10 +2,10 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { AppText, MAX_FONT_SCALE } from '@/components/app-text';
+import { AppText } from '@/components/app-text';
 import { Icon, type IconName } from '@/components/icon';
 import type { ColorName } from '@/theme/colors';
-import { textStyles } from '@/theme/typography';
+import { MAX_FONT_SCALE, textStyles } from '@/theme/typography';
 
 import type { Finding, FindingStatus } from './wording/finding';
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CardRow } from '@/components/card';
-import { Icon } from '@/components/icon';
+import { Chevron, Icon } from '@/components/icon';
 import { ListRow } from '@/components/list-row';
 import type { Signer } from '@/core/verdict/schema';
 
@@ -37,10 +37,9 @@ export function RevisionRows({ documentId, signer }: RevisionRowsProps): ReactEl
       {hasSignedVersion(signer) && (
         <ListRow
           title={t('revision.view')}
-          aria-label={t('revision.view')}
           titleColor="accent"
           leading={<Icon name="document-text-outline" color="accent" />}
-          trailing={<Icon name="chevron-forward" size={18} color="textSecondary" />}
+          trailing={<Chevron />}
           onPress={() =>
             router.push({
               pathname: '/signed-version',

@@ -1,8 +1,8 @@
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useRoute } from 'expo-router';
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
 
+import { announceMessage } from '@/components/announce-message';
 import type { Verdict } from '@/core/verdict/schema';
 
 const HAPTIC_TYPES: Record<Verdict, NotificationFeedbackType | null> = {
@@ -27,7 +27,7 @@ export function useVerdictFeedback(
   useEffect(() => {
     if (feedbackKey === lastFeedbackKey) return;
     lastFeedbackKey = feedbackKey;
-    AccessibilityInfo.announceForAccessibility(announcement);
+    announceMessage(announcement);
     const hapticType = HAPTIC_TYPES[verdict];
     if (hapticType) void notificationAsync(hapticType);
   }, [feedbackKey, verdict, announcement]);
