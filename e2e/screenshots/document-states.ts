@@ -40,43 +40,53 @@ export const DOCUMENT_STATES: ScreenState[] = [
   {
     name: 'content-pdf',
     isMain: true,
-    async reach(page) {
+    async enterState(page) {
       await openDocument(page, 'valid');
       await waitForPdfPage(page);
     },
   },
   {
     name: 'content-pdf-loading',
-    async reach(page) {
+    async enterState(page) {
       await page.route('**/pdf.min.mjs', () => undefined);
       await openDocument(page, 'valid');
     },
   },
   ...CONTENT_SAMPLE_IDS.map((sampleId): ScreenState => ({
     name: `content-${sampleId}`,
-    async reach(page) {
+    async enterState(page) {
       await openDocument(page, sampleId);
       await page.getByRole('progressbar').first().waitFor({ state: 'hidden' });
     },
   })),
   {
+    name: 'content-wrong-password',
+    async enterState(page, t) {
+      await openDocument(page, 'password-pdf');
+      await pressButton(page, t('document:pdf.locked.action'));
+      await page.getByLabel(t('document:pdf.password.label')).fill('wrong');
+      await pressButton(page, t('document:pdf.password.submit'));
+      await waitForText(page, t('document:pdf.password.wrong'));
+    },
+  },
+  {
     name: 'content-signed-version',
-    async reach(page, t) {
+    async enterState(page, t) {
       await openSignatureTab(page, t, 'pdf-changed-after-signing');
       await pressButton(page, t('signature:revision.view'));
       await waitForPdfPage(page);
     },
   },
-  { name: 'signature', isMain: true, reach: (page, t) => openSignatureTab(page, t, 'valid') },
+  { name: 'signature', isMain: true, enterState: (page, t) => openSignatureTab(page, t, 'valid') },
   ...SIGNATURE_SAMPLE_IDS.map((sampleId): ScreenState => ({
     name: `signature-${sampleId}`,
     isMain: MAIN_SAMPLE_IDS.includes(sampleId),
     isTall: true,
-    reach: (page, t) => openSignatureTab(page, t, sampleId),
+    enterState: (page, t) => openSignatureTab(page, t, sampleId),
   })),
   {
     name: 'signature-reverifying',
-    async reach(page, t) {
+    async enterState(page, t) {
       await openSignatureTab(page, t, 'valid');
       await blockStorage(page);
       await pressButton(page, t('signature:reverify.action'));
@@ -84,7 +94,7 @@ export const DOCUMENT_STATES: ScreenState[] = [
   },
   {
     name: 'signature-reverified',
-    async reach(page, t) {
+    async enterState(page, t) {
       await openSignatureTab(page, t, 'valid');
       await pressButton(page, t('signature:reverify.action'));
       await waitForText(page, t('signature:reverify.unchanged'));
@@ -94,14 +104,27 @@ export const DOCUMENT_STATES: ScreenState[] = [
     name: 'certificate-signer',
     isMain: true,
     isTall: true,
-    reach: (page, t) => openCertificate(page, t, 0),
+    enterState: (page, t) => openCertificate(page, t, 0),
   },
-  { name: 'certificate-anchor', isTall: true, reach: (page, t) => openCertificate(page, t, -1) },
-  { name: 'invoice', isMain: true, reach: (page) => openDocument(page, 'invoice') },
+  {
+    name: 'certificate-anchor',
+    isTall: true,
+    enterState: (page, t) => openCertificate(page, t, -1),
+  },
+  { name: 'invoice', isMain: true, enterState: (page) => openDocument(page, 'invoice') },
+  {
+    name: 'invoice-details',
+    isTall: true,
+    async enterState(page, t) {
+      await openDocument(page, 'invoice');
+      await pressButton(page, t('invoice:detailsOf', { subject: t('invoice:sections.supplier') }));
+      await pressButton(page, new RegExp(t('invoice:document.references')));
+    },
+  },
   ...INVOICE_SAMPLE_IDS.map((sampleId): ScreenState => ({
     name: `${sampleId}-full`,
     isMain: MAIN_SAMPLE_IDS.includes(sampleId),
     isTall: true,
-    reach: (page) => openDocument(page, sampleId),
+    enterState: (page) => openDocument(page, sampleId),
   })),
 ];

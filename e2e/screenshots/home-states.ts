@@ -73,12 +73,12 @@ export const HOME_STATES: ScreenState[] = [
   {
     name: 'home-empty',
     isMain: true,
-    reach: (page, t) => waitForText(page, t('home:empty.title')),
+    enterState: (page, t) => waitForText(page, t('home:empty.title')),
   },
-  { name: 'home-list', isMain: true, reach: fillHistory },
+  { name: 'home-list', isMain: true, enterState: fillHistory },
   {
     name: 'home-no-match',
-    async reach(page) {
+    async enterState(page) {
       await openDocument(page, 'valid');
       await launchApp(page);
       await page.getByRole('searchbox').fill('testamento');
@@ -86,14 +86,14 @@ export const HOME_STATES: ScreenState[] = [
   },
   {
     name: 'home-swiped',
-    async reach(page) {
+    async enterState(page) {
       await fillHistory(page);
       await swipeRow(page, /^IT0/);
     },
   },
   {
     name: 'home-delete',
-    async reach(page, t) {
+    async enterState(page, t) {
       await openDocument(page, 'valid');
       await launchApp(page);
       await swipeRow(page, /^Contratto/);
@@ -103,7 +103,7 @@ export const HOME_STATES: ScreenState[] = [
   {
     name: 'import-working',
     isMain: true,
-    async reach(page, t) {
+    async enterState(page, t) {
       await blockStorage(page);
       await shareFiles(page, ['valid', 'invoice']);
       await waitForText(page, t('import:title'));
@@ -111,7 +111,7 @@ export const HOME_STATES: ScreenState[] = [
   },
   ...(Object.keys(REFUSALS) as ImportFailure[]).map((failure): ScreenState => ({
     name: `import-${failure.replaceAll('_', '-')}`,
-    async reach(page, t) {
+    async enterState(page, t) {
       await REFUSALS[failure](page);
       await waitForText(page, t(`import:failures.${failure}.description`));
     },

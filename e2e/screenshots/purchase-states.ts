@@ -43,7 +43,7 @@ async function restoreOnPaywall(page: Page, t: Translate): Promise<void> {
 export const PURCHASE_STATES: ScreenState[] = [
   {
     name: 'paywall-loading',
-    async reach(page, t) {
+    async enterState(page, t) {
       await setControls(page, { billingDelayMs: LONG_DELAY_MS });
       await openPaywall(page, t);
     },
@@ -51,14 +51,14 @@ export const PURCHASE_STATES: ScreenState[] = [
   {
     name: 'paywall-ready',
     isMain: true,
-    async reach(page, t) {
+    async enterState(page, t) {
       await openPaywall(page, t);
       await waitForPrices(page);
     },
   },
   {
     name: 'paywall-purchasing',
-    async reach(page, t) {
+    async enterState(page, t) {
       await openPaywall(page, t);
       await waitForPrices(page);
       await setControls(page, { billingDelayMs: LONG_DELAY_MS });
@@ -67,7 +67,7 @@ export const PURCHASE_STATES: ScreenState[] = [
   },
   {
     name: 'paywall-unavailable',
-    async reach(page, t) {
+    async enterState(page, t) {
       await setControls(page, { billingMode: 'unavailable' });
       await openPaywall(page, t);
       await waitForText(page, t('export:store.unavailable'));
@@ -75,14 +75,14 @@ export const PURCHASE_STATES: ScreenState[] = [
   },
   {
     name: 'paywall-nothing-to-restore',
-    async reach(page, t) {
+    async enterState(page, t) {
       await restoreOnPaywall(page, t);
       await waitForText(page, t('export:store.nothingToRestore.title'));
     },
   },
   {
     name: 'paywall-restored',
-    async reach(page, t) {
+    async enterState(page, t) {
       await setLedger(page, [{ id: 'lifetime' }]);
       await restoreOnPaywall(page, t);
       await waitForText(page, t('export:store.restored'));
@@ -91,16 +91,16 @@ export const PURCHASE_STATES: ScreenState[] = [
   ...PRODUCT_IDS.map((productId): ScreenState => ({
     name: `export-${productId}`,
     isMain: productId === 'annual',
-    async reach(page, t) {
+    async enterState(page, t) {
       await buyProduct(page, t, productId);
       await pressButton(page, t('close'));
       await pressButton(page, t('export'));
     },
   })),
-  { name: 'export-saved', reach: (page, t) => buyProduct(page, t, 'single') },
+  { name: 'export-saved', enterState: (page, t) => buyProduct(page, t, 'single') },
   {
     name: 'export-saving',
-    async reach(page, t) {
+    async enterState(page, t) {
       await buyProduct(page, t, 'single');
       await blockStorage(page);
       await pressButton(page, t('export:save'));
@@ -108,7 +108,7 @@ export const PURCHASE_STATES: ScreenState[] = [
   },
   {
     name: 'export-failed',
-    async reach(page, t) {
+    async enterState(page, t) {
       await buyProduct(page, t, 'single');
       await page.evaluate(() => Reflect.set(URL, 'createObjectURL', undefined));
       await pressButton(page, t('export:save'));

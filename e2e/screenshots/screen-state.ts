@@ -9,10 +9,10 @@ export interface ScreenState {
   name: string;
   /** Also captured at 320 wide and on a tablet. */
   isMain?: boolean;
-  /** Captured in a window that is tall enough for the whole of a long screen. */
+  /** Captured in a window that is extended to the height of its scrolling content. */
   isTall?: boolean;
   /** Leads from a fresh Home to the state. */
-  reach(page: Page, t: Translate): Promise<void>;
+  enterState(page: Page, t: Translate): Promise<void>;
 }
 
 export async function waitForText(page: Page, text: string): Promise<void> {

@@ -15,7 +15,7 @@ import { SETTINGS_STATES } from './settings-states';
 const STATES = [...HOME_STATES, ...DOCUMENT_STATES, ...PURCHASE_STATES, ...SETTINGS_STATES];
 const MAIN_STATES = STATES.filter(({ isMain }) => isMain);
 const ANIMATION_DURATION_MS = 600;
-const TALL_HEIGHT = 1700;
+const MAX_WINDOW_HEIGHT = 2600;
 
 const VARIANTS = [
   { name: 'en', language: 'en', viewport: PHONE_VIEWPORT, states: STATES },
@@ -25,18 +25,39 @@ const VARIANTS = [
   { name: 'tablet', language: 'it', viewport: { width: 834, height: 1194 }, states: MAIN_STATES },
 ];
 
+/** The height that the visible scroll views hide. */
+function measureOverflow(page) {
+  return page.evaluate(() => {
+    const scrollViews = [...document.querySelectorAll('div')].filter(
+      (element) =>
+        getComputedStyle(element).overflowY === 'auto' && !element.closest('[aria-hidden=true]'),
+    );
+    return Math.max(0, ...scrollViews.map((view) => view.scrollHeight - view.clientHeight));
+  });
+}
+
+/** Repeats, because a virtualized list renders more rows as its window grows. */
+async function extendWindow(page) {
+  await page.waitForTimeout(ANIMATION_DURATION_MS);
+  const { width, height } = page.viewportSize();
+  const extendedHeight = Math.min(height + (await measureOverflow(page)), MAX_WINDOW_HEIGHT);
+  if (extendedHeight === height) return;
+  await page.setViewportSize({ width, height: extendedHeight });
+  await extendWindow(page);
+}
+
 for (const { name: variant, language, viewport, states } of VARIANTS) {
   test.describe(variant, () => {
     test.use({ locale: language, viewport });
     const t = createI18n().getFixedT(language);
 
-    for (const { name, isTall, reach } of states) {
+    for (const { name, isTall, enterState } of states) {
       test(name, async ({ page }) => {
         const pageErrors = [];
         page.on('pageerror', (error) => pageErrors.push(error.message));
-        if (isTall) await page.setViewportSize({ ...viewport, height: TALL_HEIGHT });
         await launchApp(page);
-        await reach(page, t);
+        await enterState(page, t);
+        if (isTall) await extendWindow(page);
         for (const colorScheme of ['light', 'dark']) {
           await page.emulateMedia({ colorScheme });
           await page.waitForTimeout(ANIMATION_DURATION_MS);

@@ -13,7 +13,7 @@ function openSettings(page: Page, t: Translate): Promise<void> {
 function createUpdateState(name: string, listMode: TrustListMode): ScreenState {
   return {
     name: `settings-list-${name}`,
-    async reach(page, t) {
+    async enterState(page, t) {
       await setControls(page, { listMode });
       await openSettings(page, t);
       await pressButton(
@@ -27,7 +27,7 @@ function createUpdateState(name: string, listMode: TrustListMode): ScreenState {
 function createPlanState(name: string, product: OwnedProduct): ScreenState {
   return {
     name: `settings-${name}`,
-    async reach(page, t) {
+    async enterState(page, t) {
       await setLedger(page, [product]);
       await openSettings(page, t);
       await pressButton(page, t('export:store.restore'));
@@ -39,7 +39,7 @@ function createPlanState(name: string, product: OwnedProduct): ScreenState {
 function createRowState(name: string, getRowTitle: (t: Translate) => string): ScreenState {
   return {
     name: `settings-${name}`,
-    async reach(page, t) {
+    async enterState(page, t) {
       await openSettings(page, t);
       await pressButton(page, new RegExp(`^${getRowTitle(t)}`));
     },
@@ -47,16 +47,16 @@ function createRowState(name: string, getRowTitle: (t: Translate) => string): Sc
 }
 
 export const SETTINGS_STATES: ScreenState[] = [
-  { name: 'settings', isMain: true, reach: openSettings },
+  { name: 'settings', isMain: true, enterState: openSettings },
   createUpdateState('current', 'current'),
   createUpdateState('updating', 'timeout'),
   createUpdateState('updated', 'higher_sequence'),
   createUpdateState('refused', 'bad_signature'),
   {
     name: 'settings-list-offline',
-    async reach(page, t) {
+    async enterState(page, t) {
       await page.route('**/test-ro.xml*', (route) => route.abort());
-      await createUpdateState('offline', 'current').reach(page, t);
+      await createUpdateState('offline', 'current').enterState(page, t);
     },
   },
   createPlanState('lifetime', { id: 'lifetime' }),
@@ -64,7 +64,7 @@ export const SETTINGS_STATES: ScreenState[] = [
   createPlanState('pro-lapsed', { id: 'annual', expiresAt: '2026-12-01T09:00:00Z' }),
   {
     name: 'settings-single',
-    async reach(page, t) {
+    async enterState(page, t) {
       await buyProduct(page, t, 'single');
       await launchApp(page);
       await openSettings(page, t);

@@ -89,9 +89,12 @@ export function listSandboxPaths(page: Page): Promise<IDBValidKey[]> {
   return page.evaluate(
     () =>
       new Promise((resolve) => {
-        const opening = indexedDB.open('keyval-store');
-        opening.onsuccess = () => {
-          const request = opening.result.transaction('keyval').objectStore('keyval').getAllKeys();
+        const openRequest = indexedDB.open('keyval-store');
+        openRequest.onsuccess = () => {
+          const request = openRequest.result
+            .transaction('keyval')
+            .objectStore('keyval')
+            .getAllKeys();
           request.onsuccess = () => resolve(request.result);
         };
       }),
