@@ -27,6 +27,8 @@ const sharedOptions = {
 module.exports = {
   // With an empty cache, the first screen test of a run compiles every route.
   testTimeout: 300_000,
+  // A worker that ran screen tests takes longer than the default 500 ms to free its memory.
+  workerGracefulExitTimeout: 5000,
   projects: [
     {
       ...sharedOptions,
