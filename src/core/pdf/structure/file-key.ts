@@ -3,7 +3,8 @@ import { md5 } from '@noble/hashes/legacy.js';
 import { concatBytes } from '@noble/hashes/utils.js';
 
 import { areBytesEqual } from '../../bytes';
-import type { CryptoProvider, HashAlgorithm } from '../../crypto/provider';
+import { hashParts } from '../../crypto/compute-digest';
+import type { CryptoProvider } from '../../crypto/provider';
 import { applyRc4, createAes } from './ciphers';
 
 /** The entries of the standard security handler (ISO 32000-2 §7.6.4). */
@@ -71,18 +72,13 @@ function deriveAes256Key(security: StandardSecurity, crypto: CryptoProvider): Ui
 
 /** Algorithm 2.B, for the empty password. */
 function hashSalt(salt: Uint8Array, revision: number, crypto: CryptoProvider): Uint8Array {
-  const computeHash = (algorithm: HashAlgorithm, bytes: Uint8Array): Uint8Array => {
-    const hash = crypto.createHash(algorithm);
-    hash.update(bytes);
-    return Uint8Array.from(hash.digest());
-  };
-  let key = computeHash('sha256', salt);
+  let key = hashParts('sha256', [salt], crypto);
   if (revision === 5) return key;
   for (let round = 0, lastByte = 0; round < 64 || lastByte > round - 32; round++) {
     const repeatedKey = concatBytes(...new Array<Uint8Array>(64).fill(key));
     const encrypted = createAes(key.subarray(0, 16), key.subarray(16, 32)).encrypt(repeatedKey);
     const remainder = encrypted.subarray(0, 16).reduce((sum, byte) => sum + byte) % 3;
-    key = computeHash(ROUND_HASHES[remainder] ?? 'sha256', encrypted);
+    key = hashParts(ROUND_HASHES[remainder] ?? 'sha256', [encrypted], crypto);
     lastByte = encrypted[encrypted.length - 1] ?? 0;
   }
   return key.subarray(0, 32);
