@@ -29,7 +29,9 @@ export async function acceptTrustList(
   if (currentList?.sourceSha256 === sourceSha256) return currentList;
 
   try {
-    const document = await parseSignedDocument(decodeXml(bytes), context);
+    const document = await parseSignedDocument(decodeXml(bytes), context, {
+      shouldKeepContent: true,
+    });
     const { territory, ...scheme } = readSchemeInformation(document.root);
     await verifyListSignature(document, source, context);
     if (territory !== source.country) {

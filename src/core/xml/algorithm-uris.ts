@@ -1,5 +1,5 @@
 import type { HashAlgorithm, SignatureAlgorithm } from '../crypto/provider';
-import type { CanonicalizationMethod } from './render-start-tag';
+import type { CanonicalizationMethod } from './write-start-tag';
 import { findElements, getAttribute, type XmlElement } from './xml-tree';
 
 // The identifiers of XML Signature 1.1 §6 and RFC 9231.

@@ -1,20 +1,20 @@
 import fc from 'fast-check';
 
 import { canonicalizeNode, parseDom } from '../../../dev/fixtures/xml/canonical-form';
-import { canonicalize, createCanonicalizationBudget } from './canonicalize';
+import { createCanonicalizationBudget, streamCanonicalForm } from './canonicalize';
 import { parseXml } from './parse-xml';
-import { XmlError } from './xml-tree';
+import { findElements, XmlError } from './xml-tree';
 
-async function canonicalizeText(xml, { apexName, ...method } = {}) {
+async function canonicalizeText(xml, { apexName, excludedName, ...method } = {}) {
   const document = await parseXml(xml, {});
-  const apex = document.elements.find(({ name }) => name === apexName) ?? document;
-  const fullMethod = { variant: 'inclusive-1.0', withComments: false, ...method };
-  const parts = await canonicalize(
-    { apex },
-    fullMethod,
-    createCanonicalizationBudget(document),
-    {},
-  );
+  const request = {
+    document: { ...document, budget: createCanonicalizationBudget(document) },
+    apex: findElements(document.root, apexName)[0],
+    excludedElements: findElements(document.root, excludedName),
+    method: { variant: 'inclusive-1.0', withComments: false, ...method },
+  };
+  const parts = [];
+  await streamCanonicalForm(request, {}, (part) => parts.push(part));
   return Buffer.concat(parts).toString();
 }
 
@@ -70,15 +70,25 @@ describe('an element taken out of its document', () => {
     ['inclusive-1.1', `<p:b ${declarations} xml:lang="it"></p:b>`],
     ['exclusive', '<p:b xmlns:p="urn:p"></p:b>'],
   ])('inherits what %s prescribes', async (variant, expected) => {
-    expect(await canonicalizeText(xml, { apexName: 'p:b', variant })).toBe(expected);
+    expect(await canonicalizeText(xml, { apexName: 'b', variant })).toBe(expected);
   });
 
   test('keeps the InclusiveNamespaces prefixes under the exclusive method', async () => {
     const method = { variant: 'exclusive', inclusivePrefixes: new Set(['', 'q']) };
-    expect(await canonicalizeText(xml, { apexName: 'p:b', ...method })).toBe(
+    expect(await canonicalizeText(xml, { apexName: 'b', ...method })).toBe(
       `<p:b ${declarations}></p:b>`,
     );
   });
+});
+
+test('leaves out the excluded elements, empty or not', async () => {
+  const xml = '<a>1<b/>2<b><c>9</c></b><c>3</c></a>';
+  expect(await canonicalizeText(xml, { excludedName: 'b' })).toBe('<a>12<c>3</c></a>');
+});
+
+test('keeps surrogate pairs whole in a text of several parts', async () => {
+  const xml = `<a>&gt;${'😀'.repeat(100_000)}</a>`;
+  expect(await canonicalizeText(xml)).toBe(xml);
 });
 
 test('refuses a small file whose declarations multiply', async () => {

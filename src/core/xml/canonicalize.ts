@@ -1,7 +1,7 @@
-import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
-
 import type { TaskContext } from '../context';
-import { type CanonicalizationMethod, renderStartTag } from './render-start-tag';
+import { CanonicalWriter } from './canonical-writer';
+import { type CanonicalizationMethod, writeStartTag } from './write-start-tag';
+import { XmlReader } from './xml-reader';
 import {
   INITIAL_SCOPE,
   isElement,
@@ -12,33 +12,30 @@ import {
   type XmlNode,
 } from './xml-tree';
 
-/** A document or an element, without the subtrees that `isExcluded` selects. */
-export interface XmlSubset {
-  apex: XmlDocument | XmlElement;
-  isExcluded?: (element: XmlElement) => boolean;
-}
-
-/** The work that canonicalization may still spend on one document, in characters. */
+/** What canonicalization may still read and write for one document, in characters. */
 export interface CanonicalizationBudget {
   remainingLength: number;
 }
 
-interface Frame {
-  nodes: readonly XmlNode[];
-  index: number;
-  endTag: string;
-  /** The namespace declarations that the output ancestors have rendered. */
-  renderedScope: NamespaceScope;
+export interface CanonicalizationRequest {
+  document: XmlDocument & { readonly budget: CanonicalizationBudget };
+  /** Absent for the whole document. */
+  apex?: XmlElement;
+  /** Left out, with their descendants. */
+  excludedElements?: readonly XmlElement[];
+  method: CanonicalizationMethod;
 }
 
-/** The number of characters written between two yields. */
+type Context = Pick<TaskContext, 'yieldControl'>;
+
+/** The work between two yields, in characters. */
 const SLICE_LENGTH = 2 ** 17;
-/** Charged for each node, since a dropped comment costs time without producing output. */
-const NODE_COST = 4;
+/** A `SignedInfo` with 100 references has about 100 KB. */
+const MAX_COLLECTED_SIZE = 2 ** 22;
 
 /** Repeated references and namespace declarations can multiply a small file without bound. */
-export function createCanonicalizationBudget(document: XmlDocument): CanonicalizationBudget {
-  return { remainingLength: 2 ** 25 + 8 * document.sourceLength };
+export function createCanonicalizationBudget({ text }: XmlDocument): CanonicalizationBudget {
+  return { remainingLength: 2 ** 26 + 16 * text.length };
 }
 
 export function consumeBudget(budget: CanonicalizationBudget, length: number): void {
@@ -46,77 +43,105 @@ export function consumeBudget(budget: CanonicalizationBudget, length: number): v
   if (budget.remainingLength < 0) throw new XmlError('Referenced content exceeds its size limit');
 }
 
-/** Returns the canonical UTF-8 form in parts. Throws `XmlError` when `budget` is used up. */
+/** Returns the canonical form of a small element. For content, use `streamCanonicalForm`. */
 export async function canonicalize(
-  subset: XmlSubset,
-  method: CanonicalizationMethod,
-  budget: CanonicalizationBudget,
-  { yieldControl }: Pick<TaskContext, 'yieldControl'>,
+  request: CanonicalizationRequest,
+  context: Context,
 ): Promise<Uint8Array[]> {
-  consumeBudget(budget, subset.apex.children.length);
-  const nodes = 'root' in subset.apex ? listTopLevelNodes(subset.apex, method) : [subset.apex];
-  const stack: Frame[] = [{ nodes, index: 0, endTag: '', renderedScope: INITIAL_SCOPE }];
   const parts: Uint8Array[] = [];
-  for (;;) {
-    const { text, cost } = renderSlice(stack, subset, method);
-    consumeBudget(budget, cost);
-    parts.push(utf8fromStringLoose(text));
-    if (stack.length === 0) return parts;
-    await yieldControl?.();
+  let size = 0;
+  await streamCanonicalForm(request, context, (part) => {
+    size += part.length;
+    if (size > MAX_COLLECTED_SIZE) {
+      throw new XmlError(`Canonical form exceeds ${MAX_COLLECTED_SIZE} bytes`);
+    }
+    parts.push(part);
+  });
+  return parts;
+}
+
+/** Hands the canonical UTF-8 form to `onPart`. Throws `XmlError` when the budget is used up. */
+export async function streamCanonicalForm(
+  request: CanonicalizationRequest,
+  context: Context,
+  onPart: (part: Uint8Array) => void,
+): Promise<void> {
+  const { document, apex, method } = request;
+  const writer = new CanonicalWriter((part) => {
+    consumeBudget(document.budget, part.length);
+    onPart(part);
+  });
+  for (const node of apex ? [apex] : listTopLevelNodes(document, method)) {
+    if (isElement(node)) await writeElement(writer, node, request, context);
+    else writeLeaf(writer, node, method);
   }
+  writer.flush();
 }
 
 /** Canonical XML §2.3: a line feed separates the nodes outside the root element. */
-function listTopLevelNodes(document: XmlDocument, method: CanonicalizationMethod): XmlNode[] {
+function listTopLevelNodes(
+  document: CanonicalizationRequest['document'],
+  method: CanonicalizationMethod,
+): XmlNode[] {
+  consumeBudget(document.budget, document.children.length);
   return document.children
     .filter((node) => method.withComments || typeof node === 'string' || node.type !== 'comment')
     .flatMap((node, index) => (index === 0 ? [node] : ['\n', node]));
 }
 
-function renderSlice(
-  stack: Frame[],
-  { isExcluded }: XmlSubset,
-  method: CanonicalizationMethod,
-): { text: string; cost: number } {
-  const fragments: string[] = [];
-  let cost = 0;
-  for (let frame; cost < SLICE_LENGTH && (frame = stack[stack.length - 1]);) {
-    const node = frame.nodes[frame.index++];
-    let fragment = '';
-    if (node === undefined) {
-      fragment = frame.endTag;
-      stack.pop();
-    } else if (!isElement(node)) {
-      fragment = renderLeaf(node, method);
-    } else if (!isExcluded?.(node)) {
-      const isApex = stack.length === 1;
-      const { text, renderedScope } = renderStartTag(node, isApex, frame.renderedScope, method);
-      fragment = text;
-      stack.push({ nodes: node.children, index: 0, endTag: `</${node.name}>`, renderedScope });
+/** Reads `apex` from the source again, since the tree may not hold its descendants. */
+async function writeElement(
+  writer: CanonicalWriter,
+  apex: XmlElement,
+  { document, excludedElements = [], method }: CanonicalizationRequest,
+  { yieldControl }: Context,
+): Promise<void> {
+  const { budget } = document;
+  const reader = new XmlReader(document.text, apex.start, apex.parent);
+  const exclusionEnds = new Map(excludedElements.map(({ start, end }) => [start, end]));
+  /** For each open element, the namespace declarations that it and its ancestors have written. */
+  const writtenScopes: NamespaceScope[] = [];
+
+  let sliceEnd = budget.remainingLength - SLICE_LENGTH;
+  while (reader.offset < apex.end) {
+    const { offset, openElement } = reader;
+    const exclusionEnd = exclusionEnds.get(offset);
+    if (exclusionEnd !== undefined) {
+      reader.offset = exclusionEnd;
+      continue;
     }
-    fragments.push(fragment);
-    cost += fragment.length + NODE_COST;
+    const node = reader.readNode();
+    consumeBudget(budget, reader.offset - offset);
+
+    if (node === null) {
+      writer.writeMarkup(`</${openElement?.name}>`);
+      writtenScopes.pop();
+    } else if (!isElement(node)) {
+      writeLeaf(writer, node, method);
+    } else {
+      const outerScope = writtenScopes[writtenScopes.length - 1] ?? INITIAL_SCOPE;
+      const scope = writeStartTag(writer, node, offset === apex.start, outerScope, method);
+      if (reader.openElement === node) writtenScopes.push(scope);
+      else writer.writeMarkup(`</${node.name}>`);
+    }
+
+    if (budget.remainingLength < sliceEnd) {
+      await yieldControl?.();
+      sliceEnd = budget.remainingLength - SLICE_LENGTH;
+    }
   }
-  return { text: fragments.join(''), cost };
 }
 
-const TEXT_ESCAPES = [
-  ['&', '&amp;'],
-  ['<', '&lt;'],
-  ['>', '&gt;'],
-  ['\r', '&#xD;'],
-] as const;
-
-function renderLeaf(node: Exclude<XmlNode, XmlElement>, method: CanonicalizationMethod): string {
-  if (typeof node === 'string') return escapeText(node);
-  if (node.type === 'comment') return method.withComments ? `<!--${node.text}-->` : '';
-  return node.data ? `<?${node.target} ${node.data}?>` : `<?${node.target}?>`;
-}
-
-function escapeText(text: string): string {
-  // Without a JIT, four native searches are several times faster than one character class.
-  if (!(text.includes('&') || text.includes('<') || text.includes('>') || text.includes('\r'))) {
-    return text;
+function writeLeaf(
+  writer: CanonicalWriter,
+  node: Exclude<XmlNode, XmlElement>,
+  method: CanonicalizationMethod,
+): void {
+  if (typeof node === 'string') {
+    writer.writeText(node);
+  } else if (node.type === 'instruction') {
+    writer.writeMarkup(node.data ? `<?${node.target} ${node.data}?>` : `<?${node.target}?>`);
+  } else if (method.withComments) {
+    writer.writeMarkup(`<!--${node.text}-->`);
   }
-  return TEXT_ESCAPES.reduce((result, [from, to]) => result.replaceAll(from, to), text);
 }

@@ -1,9 +1,7 @@
 import { InspectionError } from '../errors';
+import { NON_CONTENT_NAMES } from './signature-elements';
 import type { SignedDocument } from './signed-document';
-import { findElements, getText, isElement, type XmlElement } from './xml-tree';
-
-/** The children that make a `ds:Object` describe the signature, or content that is elsewhere. */
-const NON_CONTENT_NAMES = ['QualifyingProperties', 'SignatureProperties', 'Manifest'];
+import { findElements, type XmlElement } from './xml-tree';
 
 function listContentObjects(signature: XmlElement): XmlElement[] {
   return findElements(signature, 'Object').filter((object) =>
@@ -12,13 +10,8 @@ function listContentObjects(signature: XmlElement): XmlElement[] {
 }
 
 /** Some signing software puts an enveloping signature into a root that holds nothing else. */
-function isBareWrapper(root: XmlElement, signature: XmlElement): boolean {
-  return (
-    signature.parent === root &&
-    root.attributes.length === 0 &&
-    root.children.filter(isElement).length === 1 &&
-    getText(root) === ''
-  );
+function isBareWrapper({ root, rootContentCount }: SignedDocument, signature: XmlElement): boolean {
+  return signature.parent === root && root.attributes.length === 0 && rootContentCount === 1;
 }
 
 /**
@@ -28,13 +21,15 @@ function isBareWrapper(root: XmlElement, signature: XmlElement): boolean {
  */
 export function listContentElements(
   signature: XmlElement,
-  { root }: SignedDocument,
+  document: SignedDocument,
 ): XmlElement[] | null {
+  const { root } = document;
   const objects = listContentObjects(signature);
   if (signature === root && objects.length === 0) {
     throw new InspectionError('detached_signature', 'The root signature has no content object');
   }
-  const isEnveloping = objects.length > 0 && (signature === root || isBareWrapper(root, signature));
+  const isEnveloping =
+    objects.length > 0 && (signature === root || isBareWrapper(document, signature));
   if (!isEnveloping) return [root];
   // A manifest stands for further content that is elsewhere.
   return findElements(signature, 'Object', 'Manifest').length > 0 ? null : objects;

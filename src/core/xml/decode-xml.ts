@@ -2,6 +2,8 @@ import { legacyHookDecode } from '@exodus/bytes/encoding.js';
 // The package's main entry imports node:stream; this one runs on Hermes.
 import { getEncoding } from 'encoding-sniffer/sniffer';
 
+import { replaceInSlices } from '../text/replace-in-slices';
+
 const HEAD_SIZE = 4096;
 const WHITESPACE_BYTES = [0x09, 0x0a, 0x0d, 0x20];
 const GREATER_THAN_BYTE = 0x3e;
@@ -30,7 +32,7 @@ const C1_BYTES = Uint8Array.from({ length: 32 }, (_, index) => C1_START + index)
 export function restoreLatin1Controls(text: string): string {
   if (!LATIN_1_DECLARATION_PATTERN.test(text)) return text;
   const characters = legacyHookDecode(C1_BYTES, 'windows-1252');
-  return text.replace(new RegExp(`[${characters}]`, 'g'), (character) =>
+  return replaceInSlices(text, new RegExp(`[${characters}]`, 'g'), (character) =>
     String.fromCharCode(C1_START + characters.indexOf(character)),
   );
 }

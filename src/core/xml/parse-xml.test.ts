@@ -1,6 +1,6 @@
 import { MAX_STRUCTURE_DEPTH } from '../limits';
-import { parseXml } from './parse-xml';
-import { getText, XmlError } from './xml-tree';
+import { MAX_NODE_COUNT, parseXml } from './parse-xml';
+import { findElements, getText, XmlError } from './xml-tree';
 
 const nestElements = (depth) => '<a>'.repeat(depth) + '</a>'.repeat(depth);
 
@@ -44,13 +44,32 @@ test.each([
 });
 
 test('accepts the maximum depth', async () => {
-  const { elements } = await parseXml(nestElements(MAX_STRUCTURE_DEPTH), {});
-  expect(elements).toHaveLength(MAX_STRUCTURE_DEPTH);
+  const { root } = await parseXml(nestElements(MAX_STRUCTURE_DEPTH), {});
+  expect(findElements(root, ...Array(MAX_STRUCTURE_DEPTH - 1).fill('a'))).toHaveLength(1);
 });
 
 test('names the depth limit one level deeper', async () => {
   await expect(parseXml(nestElements(MAX_STRUCTURE_DEPTH + 1), {})).rejects.toMatchObject({
     exceededLimit: 'structure_depth',
+  });
+});
+
+describe('with a filter that omits the children of the root', () => {
+  const filter = { shouldKeepChildren: () => false, indexNode: ({ name }) => name === 'indexed' };
+
+  test('refuses to read them', async () => {
+    const { root } = await parseXml('<a>b</a>', {}, filter);
+    expect(() => getText(root)).toThrow(XmlError);
+  });
+
+  test('does not count them', async () => {
+    const { root } = await parseXml(`<a>${'<b/>'.repeat(MAX_NODE_COUNT)}</a>`, {}, filter);
+    expect(root.name).toBe('a');
+  });
+
+  test('counts the ancestors of an indexed element, with their attributes', async () => {
+    const content = '<b c="" xmlns="d"><indexed/></b>'.repeat(MAX_NODE_COUNT / 4);
+    await expect(parseXml(`<a>${content}</a>`, {}, filter)).rejects.toThrow('Node count exceeds');
   });
 });
 

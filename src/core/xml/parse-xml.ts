@@ -1,153 +1,97 @@
 import type { TaskContext } from '../context';
-import { checkAncestorCount } from './check-xml-depth';
-import { readStartTag } from './read-start-tag';
-import { unescapeText } from './unescape-text';
-import { type XmlDocument, type XmlElement, XmlError, type XmlNode } from './xml-tree';
+import { replaceInSlices } from '../text/replace-in-slices';
+import { XmlReader } from './xml-reader';
+import { isElement, type XmlDocument, type XmlElement, XmlError, type XmlNode } from './xml-tree';
 
 /** The number of characters parsed between two yields. */
 const SLICE_LENGTH = 2 ** 16;
-/** Bounds the memory of the tree. An indented invoice has about 60,000 nodes per megabyte. */
-const MAX_NODE_COUNT = 3_000_000;
+/** Retained nodes, attributes and namespace declarations. Each takes up to 200 bytes. */
+export const MAX_NODE_COUNT = 500_000;
 
 const DECLARATION_PATTERN =
   /^[ \t\n]*<\?xml(?:[ \t\n]+\w+[ \t\n]*=[ \t\n]*(["'])[-.:\w]*\1){1,3}[ \t\n]*\?>/;
-const INSTRUCTION_TARGET_PATTERN = /^([^ \t\n<>"']+)(?:[ \t\n]+|$)/;
-const WHITESPACE_PATTERN = /^[ \t\n]*$/;
-const COMMENT_OPENING = '<!--';
-const CDATA_OPENING = '<![CDATA[';
 
-/**
- * Parses well-formed, namespace-aware XML in slices, keeping everything that canonicalization
- * needs. Throws `XmlError` for anything else, a DOCTYPE included, and `InspectionError` past
- * `MAX_STRUCTURE_DEPTH`. `onElement` receives each element before its children are read.
- */
+/** Selects what is retained of a document, whose full tree can be ten times its size. */
+export interface TreeFilter {
+  shouldKeepChildren(element: XmlElement): boolean;
+  /** Receives every node inside and including the root. Returns whether it retains the node. */
+  indexNode?(node: XmlNode, parent: XmlElement | null): boolean;
+}
+
+const FULL_TREE: TreeFilter = { shouldKeepChildren: () => true };
+
+/** Parses well-formed XML in slices. Throws as `XmlReader` does, and past `MAX_NODE_COUNT`. */
 export async function parseXml(
   source: string,
   { yieldControl }: Pick<TaskContext, 'yieldControl'>,
-  onElement?: (element: XmlElement) => void,
+  filter = FULL_TREE,
 ): Promise<XmlDocument> {
-  const parser = new XmlParser(source, onElement);
-  while (parser.parseSlice()) await yieldControl?.();
-  return parser.getDocument();
+  // XML 1.0 §2.11.
+  const text = source.includes('\r') ? replaceInSlices(source, /\r\n?/g, () => '\n') : source;
+  const reader = new XmlReader(text, DECLARATION_PATTERN.exec(text)?.[0].length ?? 0, null);
+  const builder = new TreeBuilder(filter);
+
+  let sliceEnd = SLICE_LENGTH;
+  while (reader.offset < text.length) {
+    if (reader.offset >= sliceEnd) {
+      await yieldControl?.();
+      sliceEnd = reader.offset + SLICE_LENGTH;
+    }
+    const parent = reader.openElement;
+    const node = reader.readNode();
+    if (node === null) continue;
+    if (parent) builder.addNode(node, parent);
+    else builder.addTopLevelNode(node);
+  }
+
+  const { root, topLevelNodes } = builder;
+  if (!root) throw new XmlError('The document has no root element');
+  if (reader.openElement) throw new XmlError(`Element ${reader.openElement.name} is not closed`);
+  return { root, children: topLevelNodes, text };
 }
 
-class XmlParser {
-  private readonly text: string;
-  private readonly topLevelNodes: XmlNode[] = [];
-  private readonly elements: XmlElement[] = [];
-  private openElement: XmlElement | null = null;
-  private depth = 0;
+class TreeBuilder {
+  root: XmlElement | null = null;
+  readonly topLevelNodes: XmlNode[] = [];
   private nodeCount = 0;
-  private offset: number;
+  private lastRetainedStart = -1;
 
-  constructor(
-    source: string,
-    private readonly onElement?: (element: XmlElement) => void,
-  ) {
-    // XML 1.0 §2.11.
-    this.text = source.replaceAll('\r\n', '\n').replaceAll('\r', '\n');
-    this.offset = DECLARATION_PATTERN.exec(this.text)?.[0].length ?? 0;
+  constructor(private readonly filter: TreeFilter) {}
+
+  addTopLevelNode(node: XmlNode): void {
+    if (typeof node === 'string') return;
+    this.topLevelNodes.push(node);
+    this.countNodes(1);
+    if (!isElement(node)) return;
+    if (this.root) throw new XmlError(`Second root element at offset ${node.start}`);
+    this.root = node;
+    this.addNode(node, null);
   }
 
-  /** Returns whether text remains. */
-  parseSlice(): boolean {
-    const { text } = this;
-    const sliceEnd = Math.min(this.offset + SLICE_LENGTH, text.length);
-    while (this.offset < sliceEnd) {
-      const marker = text[this.offset + 1];
-      if (text[this.offset] !== '<') this.parseCharacters();
-      else if (marker === '/') this.parseEndTag();
-      else if (marker === '?') this.parseInstruction();
-      else if (marker === '!') this.parseCommentOrCdata();
-      else this.parseStartTag();
-    }
-    return this.offset < text.length;
-  }
-
-  getDocument(): XmlDocument {
-    const [root] = this.elements;
-    if (!root) throw new XmlError('The document has no root element');
-    if (this.openElement) throw new XmlError(`Element ${this.openElement.name} is not closed`);
-    const sourceLength = this.text.length;
-    return { root, children: this.topLevelNodes, elements: this.elements, sourceLength };
-  }
-
-  private appendNode(node: XmlNode): void {
-    if (++this.nodeCount > MAX_NODE_COUNT) {
-      throw this.createError(`Node count exceeds ${MAX_NODE_COUNT}`);
-    }
-    (this.openElement?.children ?? this.topLevelNodes).push(node);
-  }
-
-  private createError(problem: string): XmlError {
-    return new XmlError(`${problem} at offset ${this.offset}`);
-  }
-
-  /** Consumes a delimited construct and returns what lies between its delimiters. */
-  private readDelimited(opening: string, closing: string): string {
-    const start = this.offset + opening.length;
-    const end = this.text.indexOf(closing, start);
-    if (end < 0) throw this.createError(`Unterminated ${opening}`);
-    this.offset = end + closing.length;
-    return this.text.slice(start, end);
-  }
-
-  private parseCharacters(): void {
-    const markupStart = this.text.indexOf('<', this.offset);
-    const end = markupStart < 0 ? this.text.length : markupStart;
-    const characters = this.text.slice(this.offset, end);
-    if (this.openElement) {
-      this.appendNode(unescapeText(characters));
-    } else if (!WHITESPACE_PATTERN.test(characters)) {
-      throw this.createError('Text outside the root element');
-    }
-    this.offset = end;
-  }
-
-  private parseStartTag(): void {
-    if (!this.openElement && this.elements.length > 0) {
-      throw this.createError('Second root element');
-    }
-    checkAncestorCount(this.depth, this.offset);
-    const { element, isEmpty, end } = readStartTag(this.text, this.offset, this.openElement);
-    this.appendNode(element);
-    this.elements.push(element);
-    this.onElement?.(element);
-    this.offset = end;
-    if (!isEmpty) {
-      this.openElement = element;
-      this.depth++;
+  addNode(node: XmlNode, parent: XmlElement | null): void {
+    const siblings = parent?.children;
+    siblings?.push(node);
+    const isRetained = this.filter.indexNode?.(node, parent) || Boolean(siblings);
+    if (isElement(node)) {
+      if (this.filter.shouldKeepChildren(node)) node.children = [];
+      if (isRetained || node.children) this.countElement(node);
+    } else if (isRetained) {
+      this.countNodes(1);
     }
   }
 
-  private parseEndTag(): void {
-    const element = this.openElement;
-    const name = this.readDelimited('</', '>');
-    if (!element || (name !== element.name && name.trimEnd() !== element.name)) {
-      throw this.createError('Mismatched end tag');
+  /** An element retains its ancestors. Those that start before the last one counted are counted. */
+  private countElement(element: XmlElement): void {
+    let current: XmlElement | null = element;
+    for (; current && current.start > this.lastRetainedStart; current = current.parent) {
+      const { attributes, scope, parent } = current;
+      this.countNodes(1 + attributes.length + (scope === parent?.scope ? 0 : scope.bindings.size));
     }
-    this.openElement = element.parent;
-    this.depth--;
+    this.lastRetainedStart = element.start;
   }
 
-  private parseInstruction(): void {
-    const content = this.readDelimited('<?', '?>');
-    const [head = '', target] = INSTRUCTION_TARGET_PATTERN.exec(content) ?? [];
-    if (!target || target.toLowerCase() === 'xml') {
-      throw this.createError('Malformed processing instruction');
-    }
-    this.appendNode({ type: 'instruction', target, data: content.slice(head.length) });
-  }
-
-  private parseCommentOrCdata(): void {
-    if (this.text.startsWith(COMMENT_OPENING, this.offset)) {
-      const text = this.readDelimited(COMMENT_OPENING, '-->');
-      if (text.includes('--')) throw this.createError('Double hyphen in a comment');
-      this.appendNode({ type: 'comment', text });
-    } else if (this.openElement && this.text.startsWith(CDATA_OPENING, this.offset)) {
-      this.appendNode(this.readDelimited(CDATA_OPENING, ']]>'));
-    } else {
-      throw this.createError('Document type or entity declaration');
-    }
+  private countNodes(count: number): void {
+    this.nodeCount += count;
+    if (this.nodeCount > MAX_NODE_COUNT) throw new XmlError(`Node count exceeds ${MAX_NODE_COUNT}`);
   }
 }

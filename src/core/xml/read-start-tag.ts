@@ -1,3 +1,4 @@
+import { replaceInSlices } from '../text/replace-in-slices';
 import { unescapeText } from './unescape-text';
 import {
   INITIAL_SCOPE,
@@ -8,12 +9,6 @@ import {
   type XmlElement,
   XmlError,
 } from './xml-tree';
-
-export interface StartTag {
-  element: XmlElement;
-  isEmpty: boolean;
-  end: number;
-}
 
 const NC_NAME = '[A-Za-z_\\u00c0-\\ufffd][-.\\w\\u00b7\\u00c0-\\ufffd]*';
 const QUALIFIED_NAME = `${NC_NAME}(?::${NC_NAME})?`;
@@ -29,7 +24,7 @@ const MAX_ATTRIBUTE_COUNT = 256;
 const NO_ATTRIBUTES: readonly XmlAttribute[] = [];
 
 /** Reads the start tag whose `<` is at `start`, in text with normalized line ends. */
-export function readStartTag(text: string, start: number, parent: XmlElement | null): StartTag {
+export function readStartTag(text: string, start: number, parent: XmlElement | null): XmlElement {
   NAME_PATTERN.lastIndex = start + 1;
   const name = NAME_PATTERN.exec(text)?.[0];
   if (!name) throw new XmlError(`Expected an element name at offset ${start + 1}`);
@@ -44,12 +39,8 @@ export function readStartTag(text: string, start: number, parent: XmlElement | n
     offset = end;
   }
 
-  TAG_END_PATTERN.lastIndex = offset;
-  if (!TAG_END_PATTERN.test(text)) throw new XmlError(`Malformed start tag at offset ${start}`);
-  const end = TAG_END_PATTERN.lastIndex;
-
   const prefix = getPrefix(name);
-  const element: XmlElement = {
+  return {
     type: 'element',
     name,
     prefix,
@@ -58,9 +49,16 @@ export function readStartTag(text: string, start: number, parent: XmlElement | n
     attributes,
     scope,
     parent,
-    children: [],
+    start,
+    end: text[offset] === '>' ? offset + 1 : findTagEnd(text, offset),
+    children: null,
   };
-  return { element, isEmpty: text[end - 2] === '/', end };
+}
+
+function findTagEnd(text: string, offset: number): number {
+  TAG_END_PATTERN.lastIndex = offset;
+  if (!TAG_END_PATTERN.test(text)) throw new XmlError(`Malformed start tag at offset ${offset}`);
+  return TAG_END_PATTERN.lastIndex;
 }
 
 function readAttributeValues(
@@ -77,7 +75,8 @@ function readAttributeValues(
       throw new XmlError(`Attribute count exceeds ${MAX_ATTRIBUTE_COUNT} at offset ${end}`);
     }
     // XML 1.0 §3.3.3: literal whitespace becomes a space; a character reference does not.
-    values.set(name, unescapeText((match[2] ?? match[3] ?? '').replace(/[\t\n]/g, ' ')));
+    const value = replaceInSlices(match[2] ?? match[3] ?? '', /[\t\n]/g, () => ' ');
+    values.set(name, unescapeText(value));
     end = ATTRIBUTE_PATTERN.lastIndex;
   }
   return { values, end };

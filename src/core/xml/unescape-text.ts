@@ -1,34 +1,49 @@
+import { replaceInSlices } from '../text/replace-in-slices';
 import { XmlError } from './xml-tree';
 
 const PREDEFINED_ENTITIES = new Map([
-  ['amp', '&'],
-  ['lt', '<'],
-  ['gt', '>'],
-  ['quot', '"'],
-  ['apos', "'"],
+  ['&amp;', '&'],
+  ['&lt;', '<'],
+  ['&gt;', '>'],
+  ['&quot;', '"'],
+  ['&apos;', "'"],
 ]);
 
-const CHARACTER_REFERENCE_PATTERN = /^#(?:\d+|x[\da-fA-F]+)$/;
+/** Also matches an ampersand that starts no complete reference. */
+const REFERENCE_PATTERN = /&[#\w]*;?/g;
+const CHARACTER_REFERENCE_PATTERN = /^&#(\d+|x[\da-fA-F]+);$/;
+const MAX_CODE_POINT = 0x10ffff;
 
-/** Replaces character references and the five predefined entities. Any other entity is an error. */
+/** Replaces character references and the five predefined entities. Any other is an error. */
 export function unescapeText(source: string): string {
-  let text = '';
-  let offset = 0;
-  for (let start = source.indexOf('&'); start >= 0; start = source.indexOf('&', offset)) {
-    const end = source.indexOf(';', start);
-    if (end < 0) throw new XmlError('A reference has no closing semicolon');
-    const name = source.slice(start + 1, end);
-    text += source.slice(offset, start) + (PREDEFINED_ENTITIES.get(name) ?? readCharacter(name));
-    offset = end + 1;
-  }
-  return text + source.slice(offset);
+  return source.includes('&')
+    ? replaceInSlices(source, REFERENCE_PATTERN, requireReference)
+    : source;
 }
 
-function readCharacter(name: string): string {
-  const codePoint = CHARACTER_REFERENCE_PATTERN.test(name) ? Number(`0${name.slice(1)}`) : 0;
-  const isSurrogate = codePoint >= 0xd800 && codePoint <= 0xdfff;
-  if (codePoint === 0 || codePoint > 0x10ffff || isSurrogate) {
-    throw new XmlError(`Reference &${name.slice(0, 20)}; is not a character or predefined entity`);
+/** Like `unescapeText`, but any other reference stays as written. */
+export function unescapeTextLeniently(source: string): string {
+  if (!source.includes('&')) return source;
+  return replaceInSlices(source, REFERENCE_PATTERN, (match) => resolveReference(match) ?? match);
+}
+
+function requireReference(reference: string): string {
+  const character = resolveReference(reference);
+  if (character === null) {
+    throw new XmlError(
+      `Reference ${reference.slice(0, 20)} is not a character or predefined entity`,
+    );
   }
-  return String.fromCodePoint(codePoint);
+  return character;
+}
+
+/** XML 1.0 §4.1 and §4.6. */
+function resolveReference(reference: string): string | null {
+  const entityValue = PREDEFINED_ENTITIES.get(reference);
+  if (entityValue) return entityValue;
+  const digits = CHARACTER_REFERENCE_PATTERN.exec(reference)?.[1] ?? '';
+  const codePoint = Number(`0${digits}`);
+  const isSurrogate = codePoint >= 0xd800 && codePoint <= 0xdfff;
+  const isCharacter = codePoint > 0 && codePoint <= MAX_CODE_POINT && !isSurrogate;
+  return isCharacter ? String.fromCodePoint(codePoint) : null;
 }

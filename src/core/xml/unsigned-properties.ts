@@ -1,6 +1,6 @@
 import { MAX_TIMESTAMP_COUNT } from '../limits';
 import type { RevocationData } from '../verdict/evidence';
-import { isSignature } from './signed-document';
+import { isSignature } from './signature-elements';
 import { findElements, readBase64, type XmlElement } from './xml-tree';
 
 export interface UnsignedProperties {

@@ -9,13 +9,15 @@ import {
   readCanonicalizationMethod,
   readHashAlgorithm,
 } from './algorithm-uris';
-import { canonicalize, consumeBudget, type XmlSubset } from './canonicalize';
-import type { CanonicalizationMethod } from './render-start-tag';
-import { isSignature, requireElementById, type SignedDocument } from './signed-document';
+import { consumeBudget, streamCanonicalForm } from './canonicalize';
+import { isSignatureObject } from './signature-elements';
+import { requireElementById, type SignedDocument } from './signed-document';
+import type { CanonicalizationMethod } from './write-start-tag';
 import {
   findAncestorOrSelf,
   findElements,
   getAttribute,
+  getChildren,
   getText,
   isElement,
   readBase64,
@@ -32,8 +34,6 @@ export interface ReferenceCheck {
   target: XmlElement | null;
   hash: HashAlgorithm | null;
 }
-
-type ElementFilter = NonNullable<XmlSubset['isExcluded']>;
 
 const ENVELOPED_TRANSFORM = `${DSIG_NAMESPACE}enveloped-signature`;
 const BASE64_TRANSFORM = `${DSIG_NAMESPACE}base64`;
@@ -66,33 +66,30 @@ export async function verifyReference(
 
   const transforms = findElements(reference, 'Transforms', 'Transform');
   if (hash && isBase64Object(target, transforms)) {
-    consumeBudget(document.budget, target.children.length + getText(target).length);
+    consumeBudget(document.budget, target.end - target.start);
     const content = readBase64(target);
     if (!content) return { status: 'digest_mismatch', target, hash };
-    return { status: await compareDigest(hash, [content], expectedDigest, context), target, hash };
+    const digest = await computeDigest(hash, [content], context);
+    return { status: compareDigests(digest, expectedDigest), target, hash };
   }
 
-  const pipeline = readPipeline(transforms, signature);
+  const pipeline = readPipeline(transforms, signature, document);
   if (!hash || !pipeline) return { status: 'unsupported_algorithm', target, hash };
-  const { isExcluded, method } = pipeline;
-  if (findAncestorOrSelf(target, isExcluded)) {
+  const { excludedElements, method } = pipeline;
+  if (findAncestorOrSelf(target, (element) => excludedElements.includes(element))) {
     return { status: 'incomplete_coverage', target: null, hash };
   }
 
   // XML Signature §4.4.3.3: only a full XPointer selects comments.
   const withComments = method.withComments && uri.startsWith('#xpointer(');
-  const subset = { apex: isDocument ? document : target, isExcluded };
-  const parts = await canonicalize(subset, { ...method, withComments }, document.budget, context);
-  return { status: await compareDigest(hash, parts, expectedDigest, context), target, hash };
+  const apex = isDocument ? undefined : target;
+  const request = { document, apex, excludedElements, method: { ...method, withComments } };
+  const hasher = context.crypto.createHash(hash);
+  await streamCanonicalForm(request, context, (part) => hasher.update(part));
+  return { status: compareDigests(hasher.digest(), expectedDigest), target, hash };
 }
 
-async function compareDigest(
-  hash: HashAlgorithm,
-  parts: Uint8Array[],
-  expectedDigest: Uint8Array,
-  context: TaskContext,
-): Promise<'intact' | 'digest_mismatch'> {
-  const digest = await computeDigest(hash, parts, context);
+function compareDigests(digest: Uint8Array, expectedDigest: Uint8Array): ReferenceCheck['status'] {
   return areBytesEqual(digest, expectedDigest) ? 'intact' : 'digest_mismatch';
 }
 
@@ -101,9 +98,8 @@ function isBase64Object(target: XmlElement, transforms: XmlElement[]): boolean {
   return (
     transforms.length === 1 &&
     getAlgorithmUri(transforms[0]) === BASE64_TRANSFORM &&
-    target.localName === 'Object' &&
-    target.namespaceUri === DSIG_NAMESPACE &&
-    !target.children.some(isElement)
+    isSignatureObject(target) &&
+    !getChildren(target).some(isElement)
   );
 }
 
@@ -114,18 +110,18 @@ function isBase64Object(target: XmlElement, transforms: XmlElement[]): boolean {
 function readPipeline(
   transforms: XmlElement[],
   signature: XmlElement,
-): { isExcluded: ElementFilter; method: CanonicalizationMethod } | null {
+  { signatures }: SignedDocument,
+): { excludedElements: readonly XmlElement[]; method: CanonicalizationMethod } | null {
   const lastTransform = transforms[transforms.length - 1];
   const method = lastTransform ? readCanonicalizationMethod(lastTransform) : null;
   const filters = method ? transforms.slice(0, -1) : transforms;
 
-  let isExcluded: ElementFilter = () => false;
+  let excludedElements = filters.length > 0 ? [signature] : [];
   for (const filter of filters) {
-    if (removesAllSignatures(filter)) isExcluded = isSignature;
+    if (removesAllSignatures(filter)) excludedElements = signatures;
     else if (getAlgorithmUri(filter) !== ENVELOPED_TRANSFORM) return null;
-    else if (isExcluded !== isSignature) isExcluded = (element) => element === signature;
   }
-  return { isExcluded, method: method ?? DEFAULT_CANONICALIZATION };
+  return { excludedElements, method: method ?? DEFAULT_CANONICALIZATION };
 }
 
 function removesAllSignatures(transform: XmlElement): boolean {

@@ -8,6 +8,7 @@ import { engineer, issueSigner, lawyer, notary } from '../../../dev/pki/signers'
 import { createVerificationContext } from '../../../dev/pki/verification-context';
 import { MAX_SIGNER_COUNT } from '../limits';
 import { decodeXml } from './decode-xml';
+import { MAX_NODE_COUNT } from './parse-xml';
 import { verifyXadesSignatures } from './verify-xades';
 
 const XML = `<?xml version="1.0" encoding="UTF-8"?>
@@ -242,6 +243,17 @@ describe('unsigned properties', () => {
     const [, second] = await verifyXml(xml);
     expect(second.countersignatures).toMatchObject([{ integrity: 'incomplete_coverage' }]);
   });
+});
+
+test('does not apply the node limit to signed content', async () => {
+  const xml = signXml(XML).replace('<Total>', `${'<a/>'.repeat(MAX_NODE_COUNT)}$&`);
+  expect(await getIntegrities(xml)).toEqual(['digest_mismatch']);
+});
+
+test('is unreadable when SignedInfo multiplies in its canonical form', async () => {
+  const content = `<a xmlns:p="${'u'.repeat(100_000)}">${'<p:b/>'.repeat(100)}</a>`;
+  const xml = signXml(XML).replace('</ds:SignedInfo>', `${content}$&`);
+  expect(await getIntegrities(xml)).toEqual(['signature_unreadable']);
 });
 
 test('names the limit when there are too many signatures', async () => {

@@ -11,11 +11,10 @@ import {
 import { canonicalize } from './canonicalize';
 import { listContentElements } from './content-elements';
 import { readCertificates } from './signature-certificates';
-import { isSignature, parseSignedDocument, type SignedDocument } from './signed-document';
+import { parseSignedDocument, type SignedDocument } from './signed-document';
 import { readUnsignedProperties } from './unsigned-properties';
 import { verifyXmlSignature } from './verify-xml-signature';
 import {
-  findAncestorOrSelf,
   findElements,
   readBase64,
   readDateTime,
@@ -51,15 +50,8 @@ export async function verifyXadesSignatures(
     const requiredTargets = listContentElements(signature, document);
     evidence.push(await verifySignature(signature, requiredTargets, document, context));
   }
-  if (document.elements.some(isOrphanedSignedInfo)) {
-    evidence.push(createUnreadableEvidence(LOCATION));
-  }
+  if (document.hasOrphanedSignedInfo) evidence.push(createUnreadableEvidence(LOCATION));
   return evidence;
-}
-
-/** What remains of a signature whose element name or namespace was damaged. */
-function isOrphanedSignedInfo(element: XmlElement): boolean {
-  return element.localName === 'SignedInfo' && !findAncestorOrSelf(element, isSignature);
 }
 
 async function verifySignature(
@@ -113,7 +105,7 @@ async function verifyTimestamp(
   token: XmlElement,
   signatureValue: XmlElement,
   certificates: Certificate[],
-  { budget }: SignedDocument,
+  document: SignedDocument,
   context: VerificationContext,
 ): Promise<Timestamp> {
   const [methodElement] = findElements(token.parent ?? undefined, 'CanonicalizationMethod');
@@ -122,6 +114,6 @@ async function verifyTimestamp(
     : DEFAULT_CANONICALIZATION;
   const tokenBytes = readBase64(token) ?? new Uint8Array();
   const messageParts =
-    method && (await canonicalize({ apex: signatureValue }, method, budget, context));
+    method && (await canonicalize({ document, apex: signatureValue, method }, context));
   return verifyTimestampToken(tokenBytes, messageParts, 'signature', context, certificates);
 }

@@ -9,6 +9,7 @@ import {
   matchCertificateReferences,
   readCertificates,
 } from './signature-certificates';
+import { isSignedProperties } from './signature-elements';
 import type { SignedDocument } from './signed-document';
 import { type ReferenceCheck, verifyReference } from './verify-reference';
 import { findElements, readBase64, requireElement, type XmlElement, XmlError } from './xml-tree';
@@ -38,7 +39,6 @@ interface SignerCheck {
   certificate: Certificate | null;
 }
 
-const XADES_NAMESPACE_PREFIX = 'http://uri.etsi.org/01903/';
 const MAX_REFERENCE_COUNT = 100;
 const MAX_SIGNER_CANDIDATE_COUNT = 10;
 
@@ -79,7 +79,7 @@ export async function verifyXmlSignature(
     ...extraCertificates,
   ];
   const messageParts =
-    method && (await canonicalize({ apex: signedInfo }, method, document.budget, context));
+    method && (await canonicalize({ document, apex: signedInfo, method }, context));
   const check = algorithm && messageParts && { algorithm, messageParts, signature: signatureValue };
   const signer = await verifySigner(check, certificates, signedProperties, context);
 
@@ -94,10 +94,6 @@ export async function verifyXmlSignature(
     digestAlgorithm: contentReference?.hash ?? null,
     signedProperties,
   };
-}
-
-function isSignedProperties({ localName, namespaceUri }: XmlElement): boolean {
-  return localName === 'SignedProperties' && namespaceUri.startsWith(XADES_NAMESPACE_PREFIX);
 }
 
 async function verifyReferences(

@@ -1,5 +1,7 @@
 import { fromBase64 } from '@exodus/bytes/base64.js';
 
+import { replaceInSlices } from '../text/replace-in-slices';
+
 export const XML_NAMESPACE = 'http://www.w3.org/XML/1998/namespace';
 
 /** Malformed XML, or XML that lacks the structure that its reader requires. */
@@ -32,7 +34,12 @@ export interface XmlElement extends XmlName {
   /** The same object as the parent's when the element declares no namespace. */
   readonly scope: NamespaceScope;
   readonly parent: XmlElement | null;
-  readonly children: XmlNode[];
+  /** The offset of the start tag in the document's text. */
+  readonly start: number;
+  /** The offset after the element; after its start tag until the end tag is read. */
+  end: number;
+  /** Null when the tree omits them. */
+  children: XmlNode[] | null;
 }
 
 /** A string is character data, with references and CDATA sections resolved. */
@@ -46,9 +53,8 @@ export interface XmlDocument {
   readonly root: XmlElement;
   /** The root, with the comments and processing instructions around it. */
   readonly children: readonly XmlNode[];
-  /** In document order. */
-  readonly elements: readonly XmlElement[];
-  readonly sourceLength: number;
+  /** The source, with normalized line ends. */
+  readonly text: string;
 }
 
 export const INITIAL_SCOPE: NamespaceScope = {
@@ -71,13 +77,19 @@ export function isElement(node: XmlNode): node is XmlElement {
   return typeof node !== 'string' && node.type === 'element';
 }
 
+/** Throws when the tree omits them, so that such an element never passes for an empty one. */
+export function getChildren({ name, children }: XmlElement): readonly XmlNode[] {
+  if (!children) throw new XmlError(`The tree omits the children of ${name}`);
+  return children;
+}
+
 /** Returns the elements reached from `parent` by one child step for each local name of `path`. */
 export function findElements(parent: XmlElement | undefined, ...path: string[]): XmlElement[] {
   let elements = parent ? [parent] : [];
   for (const localName of path) {
     const matches: XmlElement[] = [];
     for (const element of elements) {
-      for (const child of element.children) {
+      for (const child of getChildren(element)) {
         if (isElement(child) && child.localName === localName) matches.push(child);
       }
     }
@@ -114,7 +126,7 @@ export function getAttribute(element: XmlElement | undefined, name: string): str
 /** The element's own text, trimmed. A comment is unsigned, so it must not cut the text short. */
 export function getText(element: XmlElement): string {
   let text = '';
-  for (const child of element.children) {
+  for (const child of getChildren(element)) {
     if (typeof child === 'string') text += child;
   }
   return text.trim();
@@ -123,7 +135,7 @@ export function getText(element: XmlElement): string {
 /** Decodes an `xsd:base64Binary` element. Returns null when it is not base64. */
 export function readBase64(element: XmlElement): Uint8Array | null {
   try {
-    return fromBase64(getText(element).replace(/[\t\n\r ]+/g, ''));
+    return fromBase64(replaceInSlices(getText(element), /[\t\n\r ]+/g, () => ''));
   } catch {
     return null;
   }

@@ -1,3 +1,4 @@
+import type { CanonicalWriter } from './canonical-writer';
 import {
   type NamespaceScope,
   resolvePrefix,
@@ -13,51 +14,46 @@ export interface CanonicalizationMethod {
   inclusivePrefixes?: ReadonlySet<string>;
 }
 
-const ATTRIBUTE_ESCAPES: Record<string, string> = {
-  '&': '&amp;',
-  '<': '&lt;',
-  '"': '&quot;',
-  '\t': '&#x9;',
-  '\n': '&#xA;',
-  '\r': '&#xD;',
-};
-
 /** Canonical XML 1.1 §2.4. Nested relative `xml:base` values are not joined. */
 const INHERITED_NAMES_1_1 = ['xml:lang', 'xml:space', 'xml:base'];
 
 /**
- * Renders a canonical start tag. `isApex` says that the parent is not in the output, and
- * `renderedScope` holds the declarations that the output ancestors have rendered.
+ * Writes a canonical start tag. `isApex` says that the parent is not in the output. `outerScope`
+ * holds the declarations that the output ancestors have written; the result adds this element's.
  */
-export function renderStartTag(
+export function writeStartTag(
+  writer: CanonicalWriter,
   element: XmlElement,
   isApex: boolean,
-  renderedScope: NamespaceScope,
+  outerScope: NamespaceScope,
   method: CanonicalizationMethod,
-): { text: string; renderedScope: NamespaceScope } {
-  let text = `<${element.name}`;
+): NamespaceScope {
+  const { name, attributes, scope, parent } = element;
+  // Most elements have nothing but a name, in a namespace that their parent has already written.
+  if (
+    !isApex &&
+    attributes.length === 0 &&
+    scope === parent?.scope &&
+    element.prefix === parent.prefix
+  ) {
+    writer.writeMarkup(`<${name}>`);
+    return outerScope;
+  }
 
-  let bindings: Map<string, string> | undefined;
+  writer.writeMarkup(`<${name}`);
+  const bindings = new Map<string, string>();
   for (const prefix of listCandidatePrefixes(element, isApex, method)) {
-    const namespaceUri = resolvePrefix(element.scope, prefix) ?? '';
-    if (bindings?.has(prefix) || resolvePrefix(renderedScope, prefix) === namespaceUri) continue;
-    bindings ??= new Map();
+    const namespaceUri = resolvePrefix(scope, prefix) ?? '';
+    if (bindings.has(prefix) || resolvePrefix(outerScope, prefix) === namespaceUri) continue;
     bindings.set(prefix, namespaceUri);
-    text += renderAttribute(prefix ? `xmlns:${prefix}` : 'xmlns', namespaceUri);
+    writer.writeAttribute(prefix ? `xmlns:${prefix}` : 'xmlns', namespaceUri);
   }
-
-  if (isApex || element.attributes.length > 0) {
-    const inheritedAttributes = isApex ? listInheritedAttributes(element, method) : [];
-    for (const attribute of element.attributes
-      .concat(inheritedAttributes)
-      .sort(compareAttributes)) {
-      text += renderAttribute(attribute.name, attribute.value);
-    }
+  const inheritedAttributes = isApex ? listInheritedAttributes(element, method) : [];
+  for (const attribute of attributes.concat(inheritedAttributes).sort(compareAttributes)) {
+    writer.writeAttribute(attribute.name, attribute.value);
   }
-  return {
-    text: `${text}>`,
-    renderedScope: bindings ? { bindings, parent: renderedScope } : renderedScope,
-  };
+  writer.writeMarkup('>');
+  return bindings.size > 0 ? { bindings, parent: outerScope } : outerScope;
 }
 
 /** The prefixes that `element` declares unless an output ancestor already has, in canonical order. */
@@ -69,9 +65,9 @@ function listCandidatePrefixes(
   const isExclusive = variant === 'exclusive';
   const prefixes: string[] = [];
 
-  const outerScope = isApex ? null : element.parent?.scope;
+  const parentScope = isApex ? null : element.parent?.scope;
   let scope: NamespaceScope | null = element.scope;
-  for (; scope && scope !== outerScope; scope = scope.parent) {
+  for (; scope && scope !== parentScope; scope = scope.parent) {
     for (const prefix of scope.bindings.keys()) {
       if (!isExclusive || inclusivePrefixes?.has(prefix)) prefixes.push(prefix);
     }
@@ -111,8 +107,4 @@ function compareAttributes(left: XmlAttribute, right: XmlAttribute): number {
     return left.namespaceUri < right.namespaceUri ? -1 : 1;
   }
   return left.localName < right.localName ? -1 : 1;
-}
-
-function renderAttribute(name: string, value: string): string {
-  return ` ${name}="${value.replace(/[&<"\t\n\r]/g, (match) => ATTRIBUTE_ESCAPES[match] ?? match)}"`;
 }
