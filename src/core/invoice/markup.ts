@@ -1,3 +1,5 @@
+import { replaceInSlices } from '../text/replace-in-slices';
+
 const PREFIX = String.raw`(?:[^ \t\r\n<>:/!?]+:)?`;
 /** The rest of a tag after its name. A quoted value can hold `>`. */
 export const ATTRIBUTES = String.raw`[^"'<>]*(?:(?:"[^"<]*"|'[^'<]*')[^"'<>]*)*`;
@@ -95,7 +97,7 @@ function removeSignatures(markup: string): string {
 }
 
 function keepLineBreaks(text: string): string {
-  return text.replace(/[^\n]+/g, '');
+  return replaceInSlices(text, /[^\n]+/g, () => '');
 }
 
 /** Line breaks inside a tag keep the line numbers without becoming part of a value. */
@@ -104,7 +106,7 @@ function wrapLineBreaks(text: string): string {
 }
 
 function escapeText(text: string): string {
-  return text.replaceAll('&', '&amp;').replaceAll('<', '&lt;');
+  return replaceInSlices(text, /[&<]/g, (character) => (character === '&' ? '&amp;' : '&lt;'));
 }
 
 /** Where each invoice of the file starts. Empty when their start and end tags do not alternate. */

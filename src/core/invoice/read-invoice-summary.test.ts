@@ -1,3 +1,4 @@
+import { buildInvoice } from '../../../dev/fixtures/invoice/build-invoice';
 import * as samples from '../../../dev/fixtures/invoice/sample-invoices';
 import { readInvoiceFile } from './read-invoice-file';
 import { readInvoiceSummary } from './read-invoice-summary';
@@ -28,6 +29,11 @@ it('returns null for other XML', () => {
 it.each(Object.entries(samples))('agrees with the full reader on %s', (_, buildSample) => {
   const text = buildSample();
   expect(readInvoiceSummary(text)).toEqual(summarizeInvoiceFile(readInvoiceFile(text)));
+});
+
+it('calculates no total when the VAT summary follows megabytes of unknown elements', () => {
+  const text = buildInvoice().replace('<DatiRiepilogo>', `${'<Altro>1</Altro>'.repeat(200_000)}$&`);
+  expect(readInvoiceSummary(text)).toMatchObject({ number: '142/2027', total: null });
 });
 
 it('counts empty invoices as the full reader does', () => {

@@ -4,6 +4,9 @@ import { runSteps } from './steps';
 import { summarizeInvoiceFile } from './summarize-invoice-file';
 import type { InvoiceSummary } from './summary-schema';
 
+/** The summary is read in one step. A real invoice leaves a few kilobytes of markup for it. */
+const MAX_MARKUP_LENGTH = 2 ** 20;
+
 const removeUnusedElements = createElementRemover([
   'DettaglioLinee',
   'Allegati',
@@ -28,7 +31,8 @@ export function readInvoiceSummary(text: string): InvoiceSummary | null {
   if (!source) return null;
   const markup = removeUnusedElements(source.markup);
   const bodyOffsets = findBodyOffsets(markup);
-  const firstInvoiceSource = { ...source, markup: markup.slice(0, bodyOffsets[1]) };
+  const length = Math.min(bodyOffsets[1] ?? markup.length, MAX_MARKUP_LENGTH);
+  const firstInvoiceSource = { ...source, markup: markup.slice(0, length) };
   const summary = summarizeInvoiceFile(runSteps(readInvoiceMarkup(firstInvoiceSource)));
   const invoiceCount = bodyOffsets.length;
   return invoiceCount > 1 ? { ...summary, invoiceCount, total: null } : summary;

@@ -1,3 +1,5 @@
+import { unescapeTextLeniently } from '../xml/unescape-text';
+
 /** Children by local name, with the element's own text under `#text`. */
 export type XmlParent = { [localName: string]: XmlElement | XmlElement[] };
 /** A leaf is its text. */
@@ -12,7 +14,7 @@ export function getChildElements(element: XmlElement, localName: string): XmlEle
 /** The element's own text, without that of its descendants. */
 export function getElementText(element: XmlElement): string {
   const text = typeof element === 'string' ? element : element['#text'];
-  return typeof text === 'string' ? decodeReferences(text) : '';
+  return typeof text === 'string' ? unescapeTextLeniently(text) : '';
 }
 
 /**
@@ -44,24 +46,4 @@ export function mergeElements(
 
 function convertToParent(element: XmlElement): XmlParent {
   return typeof element === 'string' ? { '#text': element } : element;
-}
-
-const PREDEFINED_ENTITIES: Record<string, string> = {
-  amp: '&',
-  lt: '<',
-  gt: '>',
-  quot: '"',
-  apos: "'",
-};
-const REFERENCE_PATTERN = /&(?:(amp|lt|gt|quot|apos)|#(\d+|x[\dA-Fa-f]+));/g;
-const MAX_CODE_POINT = 0x10ffff;
-
-/** XML 1.0 §4.1 and §4.6. A reference to any other entity stays as written. */
-function decodeReferences(text: string): string {
-  if (!text.includes('&')) return text;
-  return text.replace(REFERENCE_PATTERN, (reference, name?: string, digits?: string) => {
-    if (name) return PREDEFINED_ENTITIES[name] ?? reference;
-    const codePoint = Number(`0${digits}`);
-    return codePoint <= MAX_CODE_POINT ? String.fromCodePoint(codePoint) : reference;
-  });
 }
