@@ -12,6 +12,7 @@ const PREDEFINED_ENTITIES = new Map([
 /** Also matches an ampersand that starts no complete reference. */
 const REFERENCE_PATTERN = /&[#\w]*;?/g;
 const CHARACTER_REFERENCE_PATTERN = /^&#(\d+|x[\da-fA-F]+);$/;
+const FORBIDDEN_CHARACTER_PATTERN = /^[\0\ud800-\udfff]$/;
 const MAX_CODE_POINT = 0x10ffff;
 
 /** Replaces character references and the five predefined entities. Any other is an error. */
@@ -21,7 +22,7 @@ export function unescapeText(source: string): string {
     : source;
 }
 
-/** Like `unescapeText`, but any other reference stays as written. */
+/** Also accepts a surrogate pair as two references. Any other reference stays as written. */
 export function unescapeTextLeniently(source: string): string {
   if (!source.includes('&')) return source;
   return replaceInSlices(source, REFERENCE_PATTERN, (match) => resolveReference(match) ?? match);
@@ -29,7 +30,7 @@ export function unescapeTextLeniently(source: string): string {
 
 function requireReference(reference: string): string {
   const character = resolveReference(reference);
-  if (character === null) {
+  if (character === null || FORBIDDEN_CHARACTER_PATTERN.test(character)) {
     throw new XmlError(
       `Reference ${reference.slice(0, 20)} is not a character or predefined entity`,
     );
@@ -41,9 +42,8 @@ function requireReference(reference: string): string {
 function resolveReference(reference: string): string | null {
   const entityValue = PREDEFINED_ENTITIES.get(reference);
   if (entityValue) return entityValue;
-  const digits = CHARACTER_REFERENCE_PATTERN.exec(reference)?.[1] ?? '';
+  const digits = CHARACTER_REFERENCE_PATTERN.exec(reference)?.[1];
+  if (digits === undefined) return null;
   const codePoint = Number(`0${digits}`);
-  const isSurrogate = codePoint >= 0xd800 && codePoint <= 0xdfff;
-  const isCharacter = codePoint > 0 && codePoint <= MAX_CODE_POINT && !isSurrogate;
-  return isCharacter ? String.fromCodePoint(codePoint) : null;
+  return codePoint <= MAX_CODE_POINT ? String.fromCodePoint(codePoint) : null;
 }
