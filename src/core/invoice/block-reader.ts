@@ -2,8 +2,8 @@ import { sanitizeText } from '../text/sanitize-text';
 import { FIELD_TYPES, type FieldName, type FieldType } from './fields';
 import type { DetailField } from './model';
 import { parseDate, parseDateTime, parseDecimal } from './parse-values';
+import { getChildElements, getElementText, type ParsedElement } from './parsed-element';
 import type { ContentFault, InvoiceSection, InvoiceWarning, WarningLocation } from './warning';
-import { getChildElements, getElementText, type XmlElement } from './xml-element';
 
 /** The longest text of the schemas has 1,000 characters. */
 const MAX_TEXT_LENGTH = 5000;
@@ -22,7 +22,7 @@ const VALUE_PARSERS: Partial<Record<FieldType, (text: string) => string | null>>
 /** Reads the fields of one element and records what is wrong with them. */
 export class BlockReader {
   constructor(
-    private readonly element: XmlElement,
+    private readonly element: ParsedElement,
     private readonly location: WarningLocation,
     private readonly warnings: InvoiceWarning[],
   ) {}
@@ -96,7 +96,7 @@ export class BlockReader {
     return getElementText(getChildElements(this.element, name)[0] ?? '');
   }
 
-  private parseField(name: FieldName, element: XmlElement): string | null {
+  private parseField(name: FieldName, element: ParsedElement): string | null {
     const type = FIELD_TYPES[name];
     const text = formatElement(type, element);
     if (text === '') return null;
@@ -113,14 +113,14 @@ export class BlockReader {
   }
 }
 
-function formatElement(type: FieldType, element: XmlElement): string {
+function formatElement(type: FieldType, element: ParsedElement): string {
   if (type === 'address') return formatAddress(element);
   if (type === 'taxId') return readChild(element, 'IdPaese') + readChild(element, 'IdCodice');
   return readText(element);
 }
 
 /** In Italian postal order. The country is omitted when it is Italy. */
-function formatAddress(element: XmlElement): string {
+function formatAddress(element: ParsedElement): string {
   const province = readChild(element, 'Provincia');
   const country = readChild(element, 'Nazione');
   const segments = [
@@ -134,11 +134,11 @@ function formatAddress(element: XmlElement): string {
     .join(', ');
 }
 
-function readChild(element: XmlElement, name: string): string {
+function readChild(element: ParsedElement, name: string): string {
   return readText(getChildElements(element, name)[0] ?? '');
 }
 
-function readText(element: XmlElement): string {
+function readText(element: ParsedElement): string {
   const text = sanitizeText(getElementText(element));
   return truncateText(text, MAX_TEXT_LENGTH);
 }

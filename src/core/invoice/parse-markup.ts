@@ -1,14 +1,14 @@
 import { XMLParser, XMLValidator } from 'fast-xml-parser';
 
 import { MAX_STRUCTURE_DEPTH } from '../limits';
+import { getChildElements, mergeElements, type ParsedElement } from './parsed-element';
 import { repairMarkup } from './repair-markup';
 import { sliceMarkup, type MarkupSlice } from './slice-markup';
 import type { Steps } from './steps';
 import type { MarkupFault } from './warning';
-import { getChildElements, mergeElements, type XmlElement } from './xml-element';
 
 interface ParsedMarkup {
-  root: XmlElement;
+  root: ParsedElement;
   fault: MarkupFault | null;
 }
 
@@ -55,8 +55,8 @@ function* findSyntaxErrorLine(source: string, slices: MarkupSlice[]): Steps<numb
 }
 
 /** Returns null when the parser refuses the markup: too deep, or with a reserved element name. */
-function* parseRoot(slices: MarkupSlice[]): Steps<XmlElement | null> {
-  let document: XmlElement = {};
+function* parseRoot(slices: MarkupSlice[]): Steps<ParsedElement | null> {
+  let document: ParsedElement = {};
   for (const { markup, continuedNames } of slices) {
     const localNames = continuedNames.map((name) => name.slice(name.indexOf(':') + 1));
     try {

@@ -42,10 +42,10 @@ export function* readInvoiceMarkup(source: InvoiceMarkup): Steps<InvoiceFile> {
   if (bodies.length === 0) {
     file.withLocation({ section: 'document' }).addWarning({ code: 'missing_section' });
   }
-  const isEndLost = fault !== null && fault.code !== 'malformed_xml';
+  const isTruncated = fault !== null && fault.code !== 'malformed_xml';
   const invoices: Invoice[] = [];
   for (const [invoiceIndex, block] of bodies.entries()) {
-    const options = { isSimplified, isComplete: !isEndLost || invoiceIndex < bodies.length - 1 };
+    const options = { isSimplified, isComplete: !isTruncated || invoiceIndex < bodies.length - 1 };
     const body = yield* readBody(block.withLocation({ invoiceIndex }), options);
     invoices.push({ ...body, supplier, customer, details: [...body.details, ...transmission] });
     yield;

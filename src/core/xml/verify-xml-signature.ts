@@ -52,7 +52,7 @@ const FAILURE_RANKING: readonly IntegrityStatus[] = [
   'incomplete_coverage',
 ];
 
-const REFERENCE_STATUSES = {
+const CERTIFICATE_MATCH_STATUSES = {
   match: 'intact',
   mismatch: 'signing_certificate_mismatch',
   unsupported: 'unsupported_algorithm',
@@ -142,7 +142,7 @@ async function verifySigner(
       ? crypto.verifySignature({ ...check, publicKey: certificate.publicKey })
       : 'unsupported';
     if (outcome === 'verified') {
-      return { status: REFERENCE_STATUSES[referenceOutcome], certificate };
+      return { status: CERTIFICATE_MATCH_STATUSES[referenceOutcome], certificate };
     }
     // That a certificate of someone else does not fit says nothing about the signature.
     if (referenceOutcome !== 'mismatch') {

@@ -21,7 +21,7 @@ export async function convertToPng(
   if (width * height * sampleBitCount > MAX_IMAGE_PIXEL_COUNT * RGBA_BITS_PER_PIXEL) {
     throw new ImageError(
       'unsupported',
-      `${width} x ${height} x ${sampleBitCount} bits is too much`,
+      `Image of ${width} x ${height} x ${sampleBitCount} bits exceeds the sample size limit`,
     );
   }
 

@@ -1,18 +1,18 @@
 import { unescapeTextLeniently } from '../xml/unescape-text';
 
 /** Children by local name, with the element's own text under `#text`. */
-export type XmlParent = { [localName: string]: XmlElement | XmlElement[] };
+export type ParsedParent = { [localName: string]: ParsedElement | ParsedElement[] };
 /** A leaf is its text. */
-export type XmlElement = string | XmlParent;
+export type ParsedElement = string | ParsedParent;
 
-export function getChildElements(element: XmlElement, localName: string): XmlElement[] {
+export function getChildElements(element: ParsedElement, localName: string): ParsedElement[] {
   const children = typeof element === 'string' ? undefined : element[localName];
   if (children === undefined) return [];
   return Array.isArray(children) ? children : [children];
 }
 
 /** The element's own text, without that of its descendants. */
-export function getElementText(element: XmlElement): string {
+export function getElementText(element: ParsedElement): string {
   const text = typeof element === 'string' ? element : element['#text'];
   return typeof text === 'string' ? unescapeTextLeniently(text) : '';
 }
@@ -22,10 +22,10 @@ export function getElementText(element: XmlElement): string {
  * local names along which its first descendants continue the last ones of `element`.
  */
 export function mergeElements(
-  element: XmlElement,
-  continuation: XmlElement,
+  element: ParsedElement,
+  continuation: ParsedElement,
   continuedNames: readonly string[],
-): XmlParent {
+): ParsedParent {
   const merged = convertToParent(element);
   for (const [name, value] of Object.entries(convertToParent(continuation))) {
     if (name === '#text') {
@@ -44,6 +44,6 @@ export function mergeElements(
   return merged;
 }
 
-function convertToParent(element: XmlElement): XmlParent {
+function convertToParent(element: ParsedElement): ParsedParent {
   return typeof element === 'string' ? { '#text': element } : element;
 }
