@@ -41,10 +41,6 @@ const SOURCE_LINE_PATTERN = /[^\r\n]+/g;
 const MAX_ATTRIBUTE_COUNT = 1000;
 const STRAY_BRACKET: Tag = { tokens: [{ type: 'text', text: '<' }], length: 1, depthChange: 0 };
 
-export function indentXml(text: string): XmlLine[] {
-  return [...generateIndentedLines(text)];
-}
-
 /**
  * Lays out XML source with one element a line, reading no further than the lines that are taken.
  * Malformed markup is kept, as text.

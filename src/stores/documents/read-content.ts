@@ -1,15 +1,15 @@
 import { decodeXml } from '@/core/xml/decode-xml';
-import { indentXml, type XmlLine } from '@/core/xml/indent-xml';
+import { generateIndentedLines, type XmlLine } from '@/core/xml/indent-xml';
 import type { FileStore } from '@/services/file-store';
 
 import { yieldToEventLoop } from '../yield-control';
 import { getContentPath, getDerivedFilePath } from './paths';
 import type { StoredDocument } from './schema';
 
-export async function readXmlLines(files: FileStore, path: string): Promise<XmlLine[]> {
+export async function readXmlLines(files: FileStore, path: string): Promise<Iterable<XmlLine>> {
   const bytes = await files.readBytes(path);
   await yieldToEventLoop();
-  return indentXml(decodeXml(bytes));
+  return generateIndentedLines(decodeXml(bytes));
 }
 
 /** Stores the first `length` bytes of the document's PDF, and resolves with their path. */
