@@ -1,6 +1,6 @@
 import { fromBase64 } from '@exodus/bytes/base64.js';
 
-import { readOrNull } from '../asn1/read-or-null';
+import { readOrNull } from '../read-or-null';
 import type { TrustAnchor, TrustList } from '../trust-list/schema';
 import { type Certificate, parseCertificate } from './parse-certificate';
 

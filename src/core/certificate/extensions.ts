@@ -1,6 +1,6 @@
 import { type BerElement, readChildren, readElement, requireTag, Tag } from '../asn1/ber';
-import { readOrNull } from '../asn1/read-or-null';
 import { readBoolean, readObjectIdentifier, readOctetString } from '../asn1/values';
+import { readOrNull } from '../read-or-null';
 
 export const ExtensionId = {
   SubjectDirectoryAttributes: '2.5.29.9',

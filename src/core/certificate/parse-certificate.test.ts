@@ -4,7 +4,7 @@ import fc from 'fast-check';
 
 import { issueSigner, lawyer } from '../../../dev/pki/signers';
 import { nodeCrypto } from '../../../scripts/node-crypto';
-import { readOrNull } from '../asn1/read-or-null';
+import { readOrNull } from '../read-or-null';
 import { describeCertificate } from './describe-certificate';
 import { certificateDetailsSchema } from './details-schema';
 import { parseCertificate, parseReadableCertificates, readSubjectKey } from './parse-certificate';

@@ -11,8 +11,8 @@ import {
   requireTag,
   Tag,
 } from '../asn1/ber';
-import { readOrNull } from '../asn1/read-or-null';
 import { readOctetString, readSerialNumber, readTime } from '../asn1/values';
+import { readOrNull } from '../read-or-null';
 import { type DistinguishedName, getNameKey, readName, readNameKey } from './distinguished-name';
 import { decodeExtension, type Extension, ExtensionId, readTaggedExtensions } from './extensions';
 import { readSignedObject, type SignedObject } from './signed-object';

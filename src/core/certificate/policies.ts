@@ -1,6 +1,6 @@
 import { type BerElement, readChildren } from '../asn1/ber';
-import { readOrNull } from '../asn1/read-or-null';
 import { readObjectIdentifier, readString } from '../asn1/values';
+import { readOrNull } from '../read-or-null';
 import { sanitizeText } from '../text/sanitize-text';
 import type { CertificateDetails } from './details-schema';
 import { decodeExtension, ExtensionId } from './extensions';

@@ -1,6 +1,6 @@
 import { readChildren, readElement, Tag } from '../asn1/ber';
-import { readOrNull } from '../asn1/read-or-null';
 import { readBitString, readIntegerOctets, readObjectIdentifier } from '../asn1/values';
+import { readOrNull } from '../read-or-null';
 import { EC_PUBLIC_KEY, readAlgorithmIdentifier, RSA_ENCRYPTION, RSA_PSS } from './algorithms';
 import type { Certificate } from './parse-certificate';
 

@@ -1,8 +1,8 @@
 import Big from 'big.js';
 
 import { type BerElement, readChildren, requireTag, Tag } from '../asn1/ber';
-import { readOrNull } from '../asn1/read-or-null';
 import { readInteger, readObjectIdentifier, readString } from '../asn1/values';
+import { readOrNull } from '../read-or-null';
 import type { CertificateDetails } from './details-schema';
 import { decodeExtension, ExtensionId } from './extensions';
 import type { Certificate } from './parse-certificate';

@@ -1,5 +1,5 @@
 import { type BerElement, getContextTag, getEncoding, Tag } from '../asn1/ber';
-import { readOrNull } from '../asn1/read-or-null';
+import { readOrNull } from '../read-or-null';
 import type { RevocationData } from '../verdict/evidence';
 import { getAttributeValues, readList } from './attributes';
 import { AttributeType } from './identifiers';

@@ -1,7 +1,7 @@
 import { type BerElement, getEncoding, readElement, Tag } from '../asn1/ber';
-import { readOrNull } from '../asn1/read-or-null';
 import { readObjectIdentifier, readOctetString, readTime } from '../asn1/values';
 import { areBytesEqual, compareBytes } from '../bytes';
+import { readOrNull } from '../read-or-null';
 import { getAttributeValues, readAttributes, readList } from './attributes';
 import { AttributeType, ContentType } from './identifiers';
 import type { SignerInfo } from './signer-info';

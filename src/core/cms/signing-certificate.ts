@@ -1,11 +1,11 @@
 import { type BerElement, requireTag, Tag } from '../asn1/ber';
-import { readOrNull } from '../asn1/read-or-null';
 import { readOctetString } from '../asn1/values';
 import { areBytesEqual } from '../bytes';
 import { readHashAlgorithm } from '../certificate/algorithms';
 import type { Certificate } from '../certificate/parse-certificate';
 import { hashParts } from '../crypto/compute-digest';
 import type { CryptoProvider, HashAlgorithm } from '../crypto/provider';
+import { readOrNull } from '../read-or-null';
 import type { IntegrityStatus } from '../verdict/schema';
 import { getAttributeValues, readList } from './attributes';
 import { AttributeType } from './identifiers';

@@ -1,8 +1,8 @@
 import { getEncoding } from '../asn1/ber';
-import { readOrNull } from '../asn1/read-or-null';
 import type { Certificate } from '../certificate/parse-certificate';
 import type { VerificationContext } from '../context';
 import { MAX_TIMESTAMP_COUNT } from '../limits';
+import { readOrNull } from '../read-or-null';
 import type { SignatureEvidence } from '../verdict/evidence';
 import type { SignatureLocation, Timestamp } from '../verdict/schema';
 import { getAttributeValues } from './attributes';

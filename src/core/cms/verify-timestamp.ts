@@ -1,5 +1,4 @@
 import { readElement, requireTag, Tag } from '../asn1/ber';
-import { readOrNull } from '../asn1/read-or-null';
 import { readOctetString, readTime } from '../asn1/values';
 import { areBytesEqual } from '../bytes';
 import { readHashAlgorithm } from '../certificate/algorithms';
@@ -9,6 +8,7 @@ import type { Certificate } from '../certificate/parse-certificate';
 import type { VerificationContext } from '../context';
 import { computeDigest } from '../crypto/compute-digest';
 import type { HashAlgorithm } from '../crypto/provider';
+import { readOrNull } from '../read-or-null';
 import { isAlterationShown } from '../verdict/decide-verdict';
 import type { Timestamp } from '../verdict/schema';
 import { isListedTimestampAuthority } from '../verdict/timestamp-authority';

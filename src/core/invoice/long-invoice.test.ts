@@ -1,7 +1,7 @@
 import { buildLongInvoice } from '../../../dev/fixtures/invoice/sample-invoices';
+import { runSteps } from '../steps';
 import { readInvoiceFile, readInvoiceFileAsync } from './read-invoice-file';
 import { sliceMarkup } from './slice-markup';
-import { runSteps } from './steps';
 
 const LINE_COUNT = 400;
 const text = buildLongInvoice(LINE_COUNT);

@@ -1,10 +1,10 @@
 import { XMLParser, XMLValidator } from 'fast-xml-parser';
 
 import { MAX_STRUCTURE_DEPTH } from '../limits';
+import type { Steps } from '../steps';
 import { getChildElements, mergeElements, type ParsedElement } from './parsed-element';
 import { repairMarkup } from './repair-markup';
 import { sliceMarkup, type MarkupSlice } from './slice-markup';
-import type { Steps } from './steps';
 import type { MarkupFault } from './warning';
 
 interface ParsedMarkup {

@@ -1,10 +1,10 @@
+import type { Steps } from '../steps';
 import type { BlockReader } from './block-reader';
 import { createGroup } from './detail-groups';
 import type { Attachment, Invoice, Payment, VatSummaryEntry } from './model';
 import { listLinkedInvoices, readDocumentDetails } from './read-document-details';
 import { readLines } from './read-lines';
 import { readTotals, type TotalOperands } from './read-totals';
-import type { Steps } from './steps';
 
 const CREDIT_NOTE_TYPES = ['TD04', 'TD08'];
 const PAYMENT_DETAIL_FIELDS = [

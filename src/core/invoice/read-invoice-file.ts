@@ -1,3 +1,4 @@
+import { runSteps, runStepsAsync, type Steps } from '../steps';
 import { BlockReader } from './block-reader';
 import { getFieldValue } from './detail-groups';
 import { extractInvoiceMarkup, type InvoiceMarkup } from './markup';
@@ -6,7 +7,6 @@ import { parseMarkup } from './parse-markup';
 import { readBody } from './read-body';
 import { readTransmissionDetails } from './read-document-details';
 import { readCustomer, readSupplier } from './read-parties';
-import { runSteps, runStepsAsync, type Steps } from './steps';
 import { FILE_LOCATION, type InvoiceWarning } from './warning';
 
 /** Returns null when `text` is not FatturaPA. A faulty invoice gives warnings and never throws. */

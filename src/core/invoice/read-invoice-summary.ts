@@ -1,6 +1,6 @@
+import { runSteps } from '../steps';
 import { createElementRemover, extractInvoiceMarkup, findBodyOffsets } from './markup';
 import { readInvoiceMarkup } from './read-invoice-file';
-import { runSteps } from './steps';
 import { summarizeInvoiceFile } from './summarize-invoice-file';
 import type { InvoiceSummary } from './summary-schema';
 

@@ -1,8 +1,8 @@
+import { mapInSteps, type Steps } from '../steps';
 import { findLineTotalMismatch } from './arithmetic';
 import type { BlockReader } from './block-reader';
 import { createGroup, readGroups } from './detail-groups';
 import type { InvoiceLine, PriceAdjustment } from './model';
-import { mapInSteps, type Steps } from './steps';
 
 const LINE_DETAIL_FIELDS = [
   'TipoCessionePrestazione',

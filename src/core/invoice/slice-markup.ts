@@ -1,5 +1,5 @@
+import type { Steps } from '../steps';
 import { ATTRIBUTES } from './markup';
-import type { Steps } from './steps';
 
 /** About 20 ms of parsing without a JIT. */
 const SLICE_LENGTH = 32_768;

@@ -8,10 +8,10 @@ import {
   readHeader,
   Tag,
 } from '../asn1/ber';
-import { readOrNull } from '../asn1/read-or-null';
 import { readInteger, readSerialNumber, readTime } from '../asn1/values';
 import { decodeExtension, ExtensionId, readExtensions } from '../certificate/extensions';
 import type { TaskContext } from '../context';
+import { readOrNull } from '../read-or-null';
 import { ReasonCode, type Revocation } from './source';
 
 /** About 8,000 entries. */

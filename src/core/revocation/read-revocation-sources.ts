@@ -1,5 +1,5 @@
-import { readOrNull } from '../asn1/read-or-null';
 import type { TaskContext } from '../context';
+import { readOrNull } from '../read-or-null';
 import type { RevocationData } from '../verdict/evidence';
 import { Crl } from './crl';
 import { OcspResponse } from './ocsp-response';

@@ -1,8 +1,8 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
 
-import { readOrNull } from '../asn1/read-or-null';
 import { readSubjectKey } from '../certificate/parse-certificate';
 import type { TaskContext } from '../context';
+import { readOrNull } from '../read-or-null';
 import { sanitizeText } from '../text/sanitize-text';
 import {
   findElements,

@@ -1,5 +1,5 @@
-import { readOrNull } from '../../asn1/read-or-null';
 import type { TaskContext } from '../../context';
+import { readOrNull } from '../../read-or-null';
 import { catchUnreadable } from '../budget';
 import type { PdfSignature } from '../signatures/pdf-signature';
 import { isPermitted, readPermissions } from '../signatures/permissions';

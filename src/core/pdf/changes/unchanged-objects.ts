@@ -1,5 +1,5 @@
-import { readOrNull } from '../../asn1/read-or-null';
 import { MAX_STRUCTURE_DEPTH } from '../../limits';
+import { readOrNull } from '../../read-or-null';
 import { Revision } from '../structure/revision';
 import { type PdfDictionary, PdfReference, PdfStream, type PdfValue } from '../syntax/objects';
 import { findPlainStreamEnd } from '../syntax/plain-stream';

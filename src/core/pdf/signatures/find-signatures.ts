@@ -1,5 +1,5 @@
-import { readOrNull } from '../../asn1/read-or-null';
 import type { TaskContext } from '../../context';
+import { readOrNull } from '../../read-or-null';
 import { catchUnreadable } from '../budget';
 import { openIndexedRevision } from '../structure/open-revision';
 import { listPageTreeNodes } from '../structure/page-tree';

@@ -1,4 +1,4 @@
-import { readOrNull } from '../../asn1/read-or-null';
+import { readOrNull } from '../../read-or-null';
 import type { Revision } from '../structure/revision';
 import { type PdfDictionary, PdfString, toDictionary } from '../syntax/objects';
 import { decodeString, parseDate } from '../syntax/strings';

@@ -1,6 +1,6 @@
-import { readOrNull } from '../../asn1/read-or-null';
 import type { TaskContext } from '../../context';
 import { MAX_SIGNER_COUNT } from '../../limits';
+import { readOrNull } from '../../read-or-null';
 import type { PdfFile } from '../structure/pdf-file';
 import { Revision } from '../structure/revision';
 import { findLastText } from '../syntax/bytes';

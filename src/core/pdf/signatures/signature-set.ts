@@ -1,4 +1,4 @@
-import { readOrNull } from '../../asn1/read-or-null';
+import { readOrNull } from '../../read-or-null';
 import { checkSignerCount } from '../../signer-limit';
 import { listInteractiveObjects } from '../structure/form';
 import type { PageTreeNode } from '../structure/page-tree';

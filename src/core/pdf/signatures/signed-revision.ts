@@ -1,4 +1,4 @@
-import { readOrNull } from '../../asn1/read-or-null';
+import { readOrNull } from '../../read-or-null';
 import { listInteractiveObjects } from '../structure/form';
 import { openRevision } from '../structure/open-revision';
 import type { Revision } from '../structure/revision';

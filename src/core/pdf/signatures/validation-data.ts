@@ -1,6 +1,6 @@
-import { readOrNull } from '../../asn1/read-or-null';
 import { type Certificate, parseReadableCertificates } from '../../certificate/parse-certificate';
 import type { TaskContext } from '../../context';
+import { readOrNull } from '../../read-or-null';
 import type { RevocationData } from '../../verdict/evidence';
 import type { Revision } from '../structure/revision';
 import { type PdfDictionary, PdfStream, toDictionary } from '../syntax/objects';

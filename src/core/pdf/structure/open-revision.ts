@@ -1,4 +1,4 @@
-import { readOrNull } from '../../asn1/read-or-null';
+import { readOrNull } from '../../read-or-null';
 import { createPdfError } from '../budget';
 import { findLastText } from '../syntax/bytes';
 import { Lexer } from '../syntax/lexer';

@@ -1,4 +1,4 @@
-import { readOrNull } from '../../asn1/read-or-null';
+import { readOrNull } from '../../read-or-null';
 import {
   type IndirectObject,
   type PdfDictionary,

@@ -1,4 +1,4 @@
-import { InspectionError } from '../errors';
+import { InspectionError } from './errors';
 
 /** Runs `read` on an optional structure whose damage must not refuse the whole file. */
 export function readOrNull<Value>(read: () => Value): Value | null {
