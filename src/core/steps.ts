@@ -1,3 +1,5 @@
+import type { TaskContext } from './context';
+
 /** A long synchronous computation that yields wherever it may be paused. */
 export type Steps<Result> = Generator<void, Result, void>;
 
@@ -9,11 +11,11 @@ export function runSteps<Result>(steps: Steps<Result>): Result {
 
 export async function runStepsAsync<Result>(
   steps: Steps<Result>,
-  yieldControl: () => Promise<void>,
+  yieldControl: TaskContext['yieldControl'],
 ): Promise<Result> {
   let step = steps.next();
   while (!step.done) {
-    await yieldControl();
+    await yieldControl?.();
     step = steps.next();
   }
   return step.value;

@@ -2,7 +2,7 @@ import { InspectionError } from '../errors';
 
 const MAX_STEP_COUNT = 10_000_000;
 const MAX_DECODED_SIZE = 64 * 2 ** 20;
-const STEPS_PER_YIELD = 50_000;
+const STEPS_PER_YIELD = 10_000;
 const SCANNED_BYTES_PER_STEP = 64;
 /** A parsed value stays in memory, so it costs more than a lookup. */
 export const STEPS_PER_PARSED_VALUE = 4;

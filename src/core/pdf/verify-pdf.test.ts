@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { createHash, randomBytes } from 'node:crypto';
 
 import { zlibSync } from 'fflate';
 
@@ -219,6 +219,14 @@ describe('document security store', () => {
     const data = { crls: [crl], ocspResponses: [createOcspResponse({ certificate: lawyer })] };
     const pdf = await addValidationData(await addSignature(createPdf()), data);
     expect((await verifyFirstSigner(pdf)).revocationData).toEqual(data);
+  });
+
+  test('yields while it inflates one large CRL', async () => {
+    const crls = [randomBytes(2 ** 19)];
+    const pdf = await addValidationData(await addSignature(createPdf()), { crls });
+    const yieldControl = jest.fn(async () => {});
+    await verifyPdf(pdf, createVerificationContext({ yieldControl }));
+    expect(yieldControl.mock.calls.length).toBeGreaterThan(30);
   });
 
   test('returns signature_unreadable when unsigned data exhausts the limit before a signed CRL', async () => {

@@ -1,4 +1,5 @@
 import type { TaskContext } from '../../context';
+import { runStepsAsync } from '../../steps';
 import { getForm, listInteractiveObjects } from '../structure/form';
 import { listPageTreeNodes } from '../structure/page-tree';
 import { ANNOTATION_CHANGE, type Change, createContentChange } from './change';
@@ -38,8 +39,14 @@ export async function compareDocuments(
   earlierNodes.forEach(({ dictionary }, index) =>
     counterparts.set(dictionary, laterNodes[index]?.dictionary ?? null),
   );
-  const earlierObjects = listInteractiveObjects(earlier, earlierNodes);
-  const laterObjects = listInteractiveObjects(later, laterNodes);
+  const earlierObjects = await runStepsAsync(
+    listInteractiveObjects(earlier, earlierNodes),
+    context.yieldControl,
+  );
+  const laterObjects = await runStepsAsync(
+    listInteractiveObjects(later, laterNodes),
+    context.yieldControl,
+  );
   const interactivePairs = pairInteractiveObjects(comparator, earlierObjects, laterObjects);
 
   const changes = [

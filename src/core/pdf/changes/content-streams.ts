@@ -1,4 +1,5 @@
 import type { TaskContext } from '../../context';
+import { runStepsAsync } from '../../steps';
 import type { Revision } from '../structure/revision';
 import { listNames } from '../syntax/names';
 import { type PdfDictionary, PdfStream, type PdfValue, toDictionary } from '../syntax/objects';
@@ -14,7 +15,9 @@ export async function usesResourceName(
   { crypto, yieldControl }: TaskContext,
 ): Promise<boolean> {
   for (const stream of listContentStreams(revision, holders)) {
-    const operators = crypto.decodeLatin1(revision.decodeStream(stream));
+    const operators = crypto.decodeLatin1(
+      await runStepsAsync(revision.decodeStream(stream), yieldControl),
+    );
     if (listNames(operators).some((name) => names.has(name))) return true;
     await yieldControl?.();
   }

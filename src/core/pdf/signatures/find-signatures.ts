@@ -35,7 +35,8 @@ export async function findSignatures(
   const indexedEnd = Math.max(...(lastRevision?.sections.map(({ end }) => end) ?? [Infinity]));
   if (offsets.length > 0 && !lastRevision) {
     lastRevision = readOrNull(() => rebuildRevision(file, file.bytes.length));
-    isFormReadable = lastRevision !== null && found.addSignedFields(lastRevision);
+    isFormReadable =
+      lastRevision !== null && (await found.addSignedFields(lastRevision, [], context));
   }
   for (const offset of offsets) {
     const signature = readSignatureNear(file, lastRevision, offset);
@@ -56,12 +57,12 @@ async function addRevisionHistory(
 ): Promise<boolean> {
   const { file, length, sections } = lastRevision;
   for (let index = sections.length - 1; index > 0; index--) {
-    found.addSignedFields(new Revision(file, length, sections.slice(index)));
+    await found.addSignedFields(new Revision(file, length, sections.slice(index)), [], context);
     if (file.budget.isYieldDue()) await context.yieldControl?.();
   }
   // Some tools list a signature widget only on its page. The byte search finds a first signature.
   const pages = found.isEmpty
     ? []
     : await catchUnreadable(listPageTreeNodes(lastRevision, context));
-  return found.addSignedFields(lastRevision, pages ?? []);
+  return found.addSignedFields(lastRevision, pages ?? [], context);
 }

@@ -1,5 +1,8 @@
+import type { TaskContext } from '../../context';
 import { readOrNull } from '../../read-or-null';
 import { checkSignerCount } from '../../signer-limit';
+import { runStepsAsync, type Steps } from '../../steps';
+import { catchUnreadable } from '../budget';
 import { listInteractiveObjects } from '../structure/form';
 import type { PageTreeNode } from '../structure/page-tree';
 import type { Revision } from '../structure/revision';
@@ -27,8 +30,14 @@ export class SignatureSet {
   }
 
   /** Returns whether the form of `revision` could be read. */
-  addSignedFields(revision: Revision, pages: PageTreeNode[] = []): boolean {
-    const signatures = readOrNull(() => revision.getCatalog() && listSignedFields(revision, pages));
+  async addSignedFields(
+    revision: Revision,
+    pages: PageTreeNode[],
+    { yieldControl }: TaskContext,
+  ): Promise<boolean> {
+    const signatures = await catchUnreadable(
+      runStepsAsync(listSignedFields(revision, pages), yieldControl),
+    );
     for (const signature of signatures ?? []) this.add(signature);
     return signatures !== null && !revision.hasBrokenEntry;
   }
@@ -55,8 +64,14 @@ export class SignatureSet {
   }
 }
 
-function listSignedFields(revision: Revision, pages: PageTreeNode[]): PdfSignature[] {
-  return listInteractiveObjects(revision, pages).flatMap(({ dictionary: field }) => {
+/** Returns null when `revision` has no catalog. */
+function* listSignedFields(
+  revision: Revision,
+  pages: PageTreeNode[],
+): Steps<PdfSignature[] | null> {
+  if (!revision.getCatalog()) return null;
+  const objects = yield* listInteractiveObjects(revision, pages);
+  return objects.flatMap(({ dictionary: field }) => {
     const value = field.get('V');
     if (!(value instanceof PdfReference || value instanceof Map)) return [];
     const isSignatureField = revision.getInheritedValue(field, 'FT') === 'Sig';

@@ -1,4 +1,5 @@
 import { readOrNull } from '../../read-or-null';
+import { runSteps } from '../../steps';
 import { listInteractiveObjects } from '../structure/form';
 import { openRevision } from '../structure/open-revision';
 import type { Revision } from '../structure/revision';
@@ -24,7 +25,7 @@ export function readFromSignedRevision(
 
   const field = readOrNull(
     () =>
-      listInteractiveObjects(signedRevision, []).find(
+      runSteps(listInteractiveObjects(signedRevision, [])).find(
         (object) => signedRevision.getValue(object.dictionary, 'V') === dictionary,
       )?.dictionary ?? signature.field,
   );

@@ -1,7 +1,9 @@
 import { type Certificate, parseReadableCertificates } from '../../certificate/parse-certificate';
 import type { TaskContext } from '../../context';
 import { readOrNull } from '../../read-or-null';
+import { runStepsAsync } from '../../steps';
 import type { RevocationData } from '../../verdict/evidence';
+import { catchUnreadable } from '../budget';
 import type { Revision } from '../structure/revision';
 import { type PdfDictionary, PdfStream, toDictionary } from '../syntax/objects';
 
@@ -24,7 +26,9 @@ export async function readValidationData(
       for (const stream of readOrNull(() => listStreams(revision, storeKey, signatureKey)) ?? []) {
         if (decodedStreams.has(stream)) continue;
         decodedStreams.add(stream);
-        const item = readOrNull(() => revision.decodeStream(stream));
+        const item = await catchUnreadable(
+          runStepsAsync(revision.decodeStream(stream), context.yieldControl),
+        );
         if (item) items.push(item);
         await context.yieldControl?.();
       }

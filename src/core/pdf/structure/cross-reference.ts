@@ -1,3 +1,4 @@
+import { runSteps } from '../../steps';
 import { type Budget, createPdfError, STEPS_PER_PARSED_VALUE } from '../budget';
 import { CHARACTER_CLASSES, hasTextAt, WHITESPACE } from '../syntax/bytes';
 import { Lexer } from '../syntax/lexer';
@@ -150,7 +151,7 @@ function readStreamSection(source: SectionSource, offset: number): CrossReferenc
     throw createSectionError(offset);
   }
   const end = stream.dataStart + measureStreamData(bytes, stream, trailer.get('Length'), budget);
-  const data = decodeStreamData(bytes.subarray(stream.dataStart, end), trailer, budget);
+  const data = runSteps(decodeStreamData(bytes.subarray(stream.dataStart, end), trailer, budget));
 
   const ranges = trailer.has('Index') ? readIntegers('Index') : [0, toNumber(trailer.get('Size'))];
   const subsections: Subsection[] = [];

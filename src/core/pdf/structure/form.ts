@@ -1,3 +1,4 @@
+import type { Steps } from '../../steps';
 import {
   type PdfDictionary,
   PdfReference,
@@ -27,15 +28,16 @@ export function getForm(revision: Revision): PdfDictionary | null {
 }
 
 /** Lists the annotations of `pages` in painting order, then the rest of the field tree. */
-export function listInteractiveObjects(
+export function* listInteractiveObjects(
   revision: Revision,
   pages: PageTreeNode[],
-): InteractiveObject[] {
+): Steps<InteractiveObject[]> {
+  const { budget } = revision.file;
   const objects = new Map<PdfDictionary, InteractiveObject>();
   const addObjects = (parent: PdfDictionary | null, key: string): InteractiveObject[] =>
     toArray(revision.getValue(parent, key)).flatMap((value) => addObject(value) ?? []);
   const addObject = (value: PdfValue): InteractiveObject | null => {
-    revision.file.budget.countSteps(1);
+    budget.countSteps(1);
     const dictionary = toDictionary(revision.resolve(value));
     if (!dictionary) return null;
     const object = objects.get(dictionary) ?? {
@@ -50,17 +52,20 @@ export function listInteractiveObjects(
     return object;
   };
 
-  pages.forEach(({ dictionary }, index) => {
-    if (!dictionary.has('Annots')) return;
-    for (const annotation of addObjects(dictionary, 'Annots')) {
+  for (let index = 0; index < pages.length; index++) {
+    const page = pages[index]?.dictionary;
+    if (!page?.has('Annots')) continue;
+    for (const annotation of addObjects(page, 'Annots')) {
       if (annotation.pageIndexes.at(-1) !== index) annotation.pageIndexes.push(index);
     }
-  });
+    if (budget.isYieldDue()) yield;
+  }
   const pendingFields = addObjects(getForm(revision), 'Fields');
   for (const field of pendingFields) {
     if (field.isInFieldTree) continue;
     field.isInFieldTree = true;
     for (const kid of addObjects(field.dictionary, 'Kids')) pendingFields.push(kid);
+    if (budget.isYieldDue()) yield;
   }
   return [...objects.values()];
 }

@@ -3,6 +3,7 @@ import { zlibSync } from 'fflate';
 import { appendObjects, createStream } from '../../../../dev/fixtures/pdf/append-revision';
 import { createPdf, ObjectNumber, replaceText } from '../../../../dev/fixtures/pdf/create-pdf';
 import { nodeCrypto } from '../../../../scripts/node-crypto';
+import { runSteps } from '../../steps';
 import { openRevision } from './open-revision';
 import { listPageTreeNodes } from './page-tree';
 import { PdfFile } from './pdf-file';
@@ -118,6 +119,7 @@ describe('limits', () => {
     const revision = open(
       createPdf({ 20: createStream('/Filter [/FlateDecode /FlateDecode]', data) }),
     );
-    expect(() => revision.decodeStream(revision.getObject(20).value)).toThrow('exceed');
+    const steps = revision.decodeStream(revision.getObject(20).value);
+    expect(() => runSteps(steps)).toThrow('exceed');
   });
 });

@@ -1,4 +1,5 @@
 import { MAX_STRUCTURE_DEPTH } from '../../limits';
+import { runSteps, type Steps } from '../../steps';
 import { createPdfError } from '../budget';
 import {
   type IndirectObject,
@@ -140,8 +141,8 @@ export class Revision {
     return this.getDecryptor()?.decryptStream(data, stream.owner) ?? data;
   }
 
-  decodeStream(stream: PdfStream): Uint8Array {
-    return decodeStreamData(this.decryptStream(stream), stream.dictionary, this.file.budget);
+  *decodeStream(stream: PdfStream): Steps<Uint8Array> {
+    return yield* decodeStreamData(this.decryptStream(stream), stream.dictionary, this.file.budget);
   }
 
   decryptString(string: PdfString): Uint8Array {
@@ -166,7 +167,7 @@ export class Revision {
     const key = `${stream.dataStart}+${this.getStoredSize(stream)}`;
     const objectStream =
       objectStreams.get(key) ??
-      new ObjectStream(container, stream.dictionary, this.decodeStream(stream), budget);
+      new ObjectStream(container, stream.dictionary, runSteps(this.decodeStream(stream)), budget);
     objectStreams.set(key, objectStream);
     return objectStream;
   }

@@ -1,6 +1,7 @@
 import { concatBytes } from '@noble/hashes/utils.js';
 import { Inflate } from 'fflate';
 
+import type { Steps } from '../../steps';
 import { type Budget, createPdfError } from '../budget';
 import { findText, hasTextAt, skipPadding } from './bytes';
 import {
@@ -47,23 +48,26 @@ export function measureStreamData(
  * Applies the filters of a stream. Only direct `/Filter` and `/DecodeParms` values are accepted, so
  * that the result is the same in every revision.
  */
-export function decodeStreamData(
+export function* decodeStreamData(
   data: Uint8Array,
   dictionary: PdfDictionary,
   budget: Budget,
-): Uint8Array {
+): Steps<Uint8Array> {
+  const filters = [dictionary.get('Filter') ?? []].flat();
   const parameters = [dictionary.get('DecodeParms')].flat();
-  return [dictionary.get('Filter') ?? []].flat().reduce<Uint8Array>((input, filter, index) => {
+  let decoded = data;
+  for (const [index, filter] of filters.entries()) {
     const filterParameters = parameters[index] ?? null;
     if (filter !== 'FlateDecode' || (filterParameters && !toDictionary(filterParameters))) {
       throw createPdfError(`PDF stream filter ${String(filter)} is not supported`);
     }
-    return reversePredictor(inflate(input, budget), toDictionary(filterParameters));
-  }, data);
+    decoded = reversePredictor(yield* inflate(decoded, budget), toDictionary(filterParameters));
+  }
+  return decoded;
 }
 
 /** Like a viewer, this ignores the checksum and accepts data that ends early. */
-function inflate(data: Uint8Array, budget: Budget): Uint8Array {
+function* inflate(data: Uint8Array, budget: Budget): Steps<Uint8Array> {
   const chunks: Uint8Array[] = [];
   const inflater = new Inflate((chunk) => chunks.push(chunk));
   for (let offset = ZLIB_HEADER_SIZE; offset < data.length; offset += INFLATE_SLICE_SIZE) {
@@ -75,6 +79,7 @@ function inflate(data: Uint8Array, budget: Budget): Uint8Array {
     }
     const size = chunks.slice(chunkCount).reduce((sum, chunk) => sum + chunk.length, 0);
     budget.countDecodedBytes(Math.max(size, INFLATE_SLICE_SIZE / 16));
+    yield;
   }
   return concatBytes(...chunks);
 }
