@@ -4,7 +4,7 @@ import { invoiceSummarySchema } from './invoice/summary-schema';
 import { signerSchema, timestampSchema, verdictSchema } from './verdict/schema';
 
 /** Increase this with every change that can alter a result: stored documents are then verified again. */
-export const VERIFIER_VERSION = 1;
+export const VERIFIER_VERSION = 2;
 
 const envelopeTypeSchema = z.enum(['cades', 'pades', 'xml_plain']);
 export type EnvelopeType = z.infer<typeof envelopeTypeSchema>;
