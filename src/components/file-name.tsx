@@ -5,8 +5,8 @@ import { useLayoutTraits } from '@/theme/layout';
 
 import { AppText, type AppTextProps } from './app-text';
 
-/** The extensions, with a short last word such as the number that tells FatturaPA files apart. */
-const SUFFIX_PATTERN = /([ _-][a-z0-9]{1,5})?(\.[a-z][a-z0-9]{1,3}){1,3}$/i;
+/** The extensions, with the number before them that tells FatturaPA files apart. */
+const SUFFIX_PATTERN = /([_-][a-z0-9]{1,5})?(\.[a-z][a-z0-9]{1,3}){1,3}$/i;
 
 interface FileNameProps extends AppTextProps {
   name: string;
@@ -17,17 +17,16 @@ interface FileNameProps extends AppTextProps {
 /** A long name shortens in the middle, so that its end stays visible. */
 export function FileName({ name, isSingleLine, role, ...textProps }: FileNameProps): ReactElement {
   const { hasLargeText } = useLayoutTraits();
-  if (hasLargeText && !isSingleLine) {
-    return (
-      <AppText {...textProps} role={role}>
-        {name}
-      </AppText>
-    );
-  }
+  const isWrapping = hasLargeText && !isSingleLine;
   const suffix = SUFFIX_PATTERN.exec(name)?.[0] ?? '';
   return (
-    <View accessible role={role} aria-label={name} style={styles.row}>
-      <AppText {...textProps} numberOfLines={1} style={styles.prefix}>
+    <View
+      accessible
+      role={role}
+      aria-label={name}
+      style={[styles.row, isWrapping && styles.wrappingRow]}
+    >
+      <AppText {...textProps} numberOfLines={isWrapping ? undefined : 1} style={styles.prefix}>
         {name.slice(0, name.length - suffix.length)}
       </AppText>
       <AppText {...textProps} style={styles.suffix}>
@@ -39,6 +38,7 @@ export function FileName({ name, isSingleLine, role, ...textProps }: FileNamePro
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', maxWidth: '100%' },
-  prefix: { flexShrink: 1 },
+  wrappingRow: { flexWrap: 'wrap' },
+  prefix: { maxWidth: '100%', flexShrink: 1 },
   suffix: { flexShrink: 0 },
 });

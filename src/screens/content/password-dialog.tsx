@@ -10,7 +10,7 @@ import { DialogModal } from '@/components/dialog-modal';
 import { IconButton } from '@/components/icon-button';
 import { Notice } from '@/components/notice';
 import { useColors } from '@/theme/colors';
-import { BUTTON_HEIGHT, GUTTER } from '@/theme/layout';
+import { BUTTON_HEIGHT, GUTTER, useLayoutTraits } from '@/theme/layout';
 
 interface PasswordDialogProps {
   /** The last password that did not open the PDF. */
@@ -30,6 +30,7 @@ export function PasswordDialog({
   const { t } = useTranslation(['document', 'common']);
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const { isCompact } = useLayoutTraits();
   const [password, setPassword] = useState('');
   const [isVisible, setIsVisible] = useState(false);
   const isWrong = password === rejectedPassword;
@@ -81,11 +82,11 @@ export function PasswordDialog({
             {isWrong && (
               <Notice tone="danger" icon="alert-circle" title={t('pdf.password.wrong')} />
             )}
-            <View style={styles.actions}>
-              <View style={styles.action}>
+            <View style={[styles.actions, !isCompact && styles.actionRow]}>
+              <View style={!isCompact && styles.action}>
                 <Button label={t('common:cancel')} variant="secondary" onPress={onCancel} />
               </View>
-              <View style={styles.action}>
+              <View style={!isCompact && styles.action}>
                 <Button
                   label={t('pdf.password.submit')}
                   isBusy={isChecking}
@@ -113,6 +114,7 @@ const styles = StyleSheet.create({
     borderWidth: 1.5,
   },
   input: { minHeight: BUTTON_HEIGHT },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, marginTop: 4 },
-  action: { flexGrow: 1, minWidth: '45%' },
+  actions: { gap: 8, marginTop: 4 },
+  actionRow: { flexDirection: 'row' },
+  action: { flex: 1 },
 });

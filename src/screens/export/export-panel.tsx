@@ -15,6 +15,7 @@ import { StoreNotice } from '@/components/store-notice';
 import { useFormatters } from '@/i18n/formatters';
 import { createExportRequest } from '@/stores/documents/export-request';
 import type { StoredDocument } from '@/stores/documents/schema';
+import { useLayoutTraits } from '@/theme/layout';
 
 import { useExport } from './use-export';
 
@@ -34,6 +35,7 @@ export function ExportPanel({
 }: ExportPanelProps): ReactElement {
   const { t } = useTranslation('export');
   const { formatFileSize } = useFormatters();
+  const { isCompact } = useLayoutTraits();
   const { status, exportDocument } = useExport(document, onEntitlementLost);
   const { inspection } = document;
   const { fileName } = createExportRequest(document);
@@ -50,10 +52,12 @@ export function ExportPanel({
         <View>
           <StatusMessage
             graphic={
-              <IconTile
-                icon={getContentIcon(inspection.innerMime, !!inspection.invoice)}
-                size={88}
-              />
+              !isCompact && (
+                <IconTile
+                  icon={getContentIcon(inspection.innerMime, !!inspection.invoice)}
+                  size={88}
+                />
+              )
             }
             title={fileName}
             description={t(inspection.verdict === 'valid' ? 'signedDescription' : 'description')}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import type { Decimal } from '@/core/invoice/model';
+import { useLayoutTraits } from '@/theme/layout';
 import type { TextVariant } from '@/theme/typography';
 
 import { useInvoiceFormat } from './invoice-format';
@@ -33,9 +34,10 @@ export function AmountLine({
   amount,
   variant,
 }: Partial<AmountProps> & { title: string }): ReactElement {
+  const { hasLargeText } = useLayoutTraits();
   return (
     <View style={styles.line}>
-      <AppText variant={variant} selectable style={styles.title}>
+      <AppText variant={variant} selectable style={hasLargeText ? styles.fullTitle : styles.title}>
         {title}
       </AppText>
       {amount !== undefined && <Amount amount={amount} variant={variant} />}
@@ -46,5 +48,6 @@ export function AmountLine({
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', columnGap: 12 },
   title: { flexGrow: 1, flexBasis: '45%' },
+  fullTitle: { width: '100%' },
   amount: { textAlign: 'right' },
 });

@@ -202,6 +202,11 @@ describe('warnings', () => {
     expect(screen.getByText('12 h × price missing · VAT 22%')).toBeOnTheScreen();
   });
 
+  it('shows an absent VAT rate as missing', async () => {
+    await openInvoiceTab('invoice-malformed');
+    expect(screen.getByText('12 h × €75.00 · VAT rate missing')).toBeOnTheScreen();
+  });
+
   it('opens a truncated invoice without a total', async () => {
     await openInvoiceTab('invoice-malformed');
     expect(screen.getByText(/The file ends before the invoice does/)).toBeOnTheScreen();

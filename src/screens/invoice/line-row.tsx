@@ -124,7 +124,7 @@ function describeLine(line: InvoiceLine, isSimplified: boolean, format: InvoiceF
   return joinParts([
     quantity ? `${quantity} × ${price}` : price,
     ...line.adjustments.map((adjustment) => formatAdjustment(adjustment, format)),
-    t('lines.vat', { rate }),
+    line.vatRate === null ? t('lines.vatMissing') : t('lines.vat', { rate }),
     nature,
   ]);
 }

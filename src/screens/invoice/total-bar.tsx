@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import type { Invoice } from '@/core/invoice/model';
 import { useColors } from '@/theme/colors';
-import { CARD_RADIUS, GUTTER } from '@/theme/layout';
+import { CARD_RADIUS, GUTTER, useLayoutTraits } from '@/theme/layout';
 import { REDUCED_MAX_FONT_SCALE } from '@/theme/typography';
 
 import { joinParts, useInvoiceFormat, type InvoiceFormat } from './invoice-format';
@@ -14,11 +14,22 @@ import { hasCalculatedTotal } from './total-entries';
 export function TotalBar({ invoice }: { invoice: Invoice }): ReactElement {
   const format = useInvoiceFormat();
   const colors = useColors();
+  const { isCompact } = useLayoutTraits();
   const { isCreditNote, total } = invoice;
   const title = format.t(isCreditNote ? 'total.credited' : 'sections.total');
   const caption = describeTotal(invoice, format);
   const amount = format.formatAmount(total);
   const color = isCreditNote ? 'accent' : 'text';
+  const captionText = caption !== '' && (
+    <AppText
+      variant="label"
+      color="textSecondary"
+      style={styles.caption}
+      maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}
+    >
+      {caption}
+    </AppText>
+  );
   return (
     <View
       accessible
@@ -36,15 +47,7 @@ export function TotalBar({ invoice }: { invoice: Invoice }): ReactElement {
         <AppText variant="bodyStrong" color={color} maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}>
           {title}
         </AppText>
-        {caption !== '' && (
-          <AppText
-            variant="label"
-            color="textSecondary"
-            maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}
-          >
-            {caption}
-          </AppText>
-        )}
+        {!isCompact && captionText}
       </View>
       <AppText
         variant="heading"
@@ -54,6 +57,7 @@ export function TotalBar({ invoice }: { invoice: Invoice }): ReactElement {
       >
         {amount}
       </AppText>
+      {isCompact && captionText}
     </View>
   );
 }
@@ -85,4 +89,5 @@ const styles = StyleSheet.create({
     boxShadow: '0 4px 20px rgba(11, 13, 20, 0.16)',
   },
   texts: { flexGrow: 1, flexBasis: 80 },
+  caption: { width: '100%' },
 });

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/button';
+import { CardNote } from '@/components/card';
 import { EnvelopeIllustration } from '@/components/envelope-illustration';
 import { ScreenBody, ScreenFooter, ScreenHeader } from '@/components/screen';
 import { StatusMessage } from '@/components/status-message';
@@ -71,7 +72,7 @@ export function Paywall({
         <StatusMessage
           graphic={!isCompact && <EnvelopeIllustration size={132} />}
           title={t('paywall.title')}
-          description={t('paywall.description')}
+          description={isCompact ? undefined : t('paywall.description')}
         />
         <View role="radiogroup" style={styles.options}>
           {PRODUCT_IDS.map((id) => (
@@ -91,6 +92,7 @@ export function Paywall({
             />
           ))}
         </View>
+        {isCompact && <CardNote text={t('paywall.description')} />}
       </ScreenBody>
       <ScreenFooter>
         {(status === 'unavailable' || status === 'nothing_to_restore') && (

@@ -3,8 +3,9 @@ import { Pressable, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { Icon } from '@/components/icon';
+import { SpreadLine } from '@/components/spread-line';
 import { useColors } from '@/theme/colors';
-import { CARD_RADIUS, PRESSED_OPACITY, useLayoutTraits } from '@/theme/layout';
+import { CARD_RADIUS, PRESSED_OPACITY } from '@/theme/layout';
 
 interface ProductOptionProps {
   name: string;
@@ -27,7 +28,6 @@ export function ProductOption({
   onSelect,
 }: ProductOptionProps): ReactElement {
   const colors = useColors();
-  const { hasLargeText } = useLayoutTraits();
   const priceText = isLoading ? (
     <View style={[styles.pricePlaceholder, { backgroundColor: colors.fill }]} />
   ) : (
@@ -57,13 +57,16 @@ export function ProductOption({
         color={isSelected ? 'accent' : 'textSecondary'}
       />
       <View style={styles.texts}>
-        <AppText variant="name">{name}</AppText>
+        <SpreadLine>
+          <AppText variant="name" style={styles.name}>
+            {name}
+          </AppText>
+          {priceText}
+        </SpreadLine>
         <AppText variant="label" color="textSecondary">
           {description}
         </AppText>
-        {hasLargeText && priceText}
       </View>
-      {!hasLargeText && priceText}
     </Pressable>
   );
 }
@@ -78,5 +81,6 @@ const styles = StyleSheet.create({
     borderRadius: CARD_RADIUS,
   },
   texts: { flex: 1, gap: 1 },
+  name: { maxWidth: '100%' },
   pricePlaceholder: { width: 56, height: 18, borderRadius: 9 },
 });

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { CardRow } from '@/components/card';
 import { Field, FieldGrid, type FieldProps } from '@/components/field';
 
-/** A longer value would wrap awkwardly in half of a phone's width. */
-const MAX_COLUMN_VALUE_LENGTH = 28;
+/** A longer value would wrap in half of a phone's width. */
+const MAX_COLUMN_VALUE_LENGTH = 20;
 
 /** A card row of fields, side by side when all are short. Without fields there is no row. */
 export function FieldsRow({ fields }: { fields: readonly FieldProps[] }): ReactElement | null {

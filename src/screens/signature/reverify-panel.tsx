@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
-import { Notice } from '@/components/notice';
+import { Notice, type NoticeProps } from '@/components/notice';
 import type { StoredDocument } from '@/stores/documents/schema';
 import { useDocumentsStore } from '@/stores/stores-context';
 
@@ -12,7 +12,13 @@ import { useTranslator } from './wording/translator';
 
 type ReverifyStatus = 'idle' | 'running' | 'unchanged' | 'changed' | 'failed';
 
-export function ReverifyPanel({ document }: { document: StoredDocument }): ReactElement {
+interface ReverifyPanelProps {
+  document: StoredDocument;
+  /** The outcome has appeared above the button, and moved it down. */
+  onOutcomeLayout(): void;
+}
+
+export function ReverifyPanel({ document, onOutcomeLayout }: ReverifyPanelProps): ReactElement {
   const translator = useTranslator();
   const { t } = translator;
   const reverifyDocument = useDocumentsStore((state) => state.reverifyDocument);
@@ -26,25 +32,32 @@ export function ReverifyPanel({ document }: { document: StoredDocument }): React
     );
   }
 
-  // The notices come before the button, which is at the end of the list, so that they are in view.
+  function describeOutcome(): NoticeProps | null {
+    if (status === 'idle' || status === 'running') return null;
+    if (status === 'failed') {
+      return {
+        tone: 'danger',
+        icon: 'alert-circle',
+        ...t('reverify.failed', { returnObjects: true }),
+      };
+    }
+    return {
+      tone: status === 'changed' ? 'accent' : 'neutral',
+      icon: status === 'changed' ? 'swap-horizontal' : 'checkmark-done',
+      title: t(`reverify.${status}`),
+      description: t('reverify.result', {
+        result: describeBanner(document.inspection, translator).title,
+      }),
+    };
+  }
+
+  const outcome = describeOutcome();
   return (
     <View style={styles.panel}>
-      {(status === 'changed' || status === 'unchanged') && (
-        <Notice
-          tone={status === 'changed' ? 'accent' : 'neutral'}
-          icon={status === 'changed' ? 'swap-horizontal' : 'checkmark-done'}
-          title={t(`reverify.${status}`)}
-          description={t('reverify.result', {
-            result: describeBanner(document.inspection, translator).title,
-          })}
-        />
-      )}
-      {status === 'failed' && (
-        <Notice
-          tone="danger"
-          icon="alert-circle"
-          {...t('reverify.failed', { returnObjects: true })}
-        />
+      {outcome && (
+        <View onLayout={onOutcomeLayout}>
+          <Notice {...outcome} />
+        </View>
       )}
       <Button
         label={t(status === 'running' ? 'reverify.running' : 'reverify.action')}

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { Card, CardRow } from '@/components/card';
@@ -33,6 +33,7 @@ export function SignatureTab({ document, header }: SignatureTabProps): ReactElem
   const items = useMemo(() => createSignerItems(signers), [signers]);
   // Kept here, because the list unmounts cards that are far out of view.
   const [expandedIds, setExpandedIds] = useState<readonly string[]>([]);
+  const list = useRef<FlatList<SignerItem>>(null);
   const isCollapsible = signers.length > 1;
   const hasTimestamps = documentTimestamps.length > 0;
 
@@ -40,6 +41,11 @@ export function SignatureTab({ document, header }: SignatureTabProps): ReactElem
     setExpandedIds((ids) =>
       ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id],
     );
+  }
+
+  function scrollToEnd(): void {
+    // The list's own method can use a footer height that is out of date.
+    list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
   }
 
   function renderItem({ item, index }: { item: SignerItem; index: number }): ReactElement {
@@ -65,6 +71,7 @@ export function SignatureTab({ document, header }: SignatureTabProps): ReactElem
 
   return (
     <FlatList
+      ref={list}
       // On Android, clipping disables text selection.
       removeClippedSubviews={false}
       testID="signature-tab"
@@ -86,7 +93,9 @@ export function SignatureTab({ document, header }: SignatureTabProps): ReactElem
       ListFooterComponent={
         <View style={columnStyle}>
           {hasTimestamps && <DocumentTimestamps timestamps={documentTimestamps} />}
-          {(signers.length > 0 || hasTimestamps) && <ReverifyPanel document={document} />}
+          {(signers.length > 0 || hasTimestamps) && (
+            <ReverifyPanel document={document} onOutcomeLayout={scrollToEnd} />
+          )}
         </View>
       }
     />

@@ -24,7 +24,7 @@ export function describeRole({ chain }: Signer): string | null {
   const subject = chain[0]?.subject;
   if (!subject) return null;
   const parts = [subject.title, subject.organization];
-  return parts.filter((part) => part && part !== subject.displayName).join(' · ') || null;
+  return parts.filter((part) => part && part !== subject.displayName).join('\u00A0· ') || null;
 }
 
 /** Regulation (EU) 910/2014, article 3(12): a qualified signature needs a secure device too. */
