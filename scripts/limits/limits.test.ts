@@ -125,6 +125,16 @@ test('an invoice opens with a warning and its entities unexpanded', () => {
   expect(openDocument(xml)).toMatchObject({ invoice: { number: '&e9;' }, invoiceWarningCount: 1 });
 });
 
+test.each([
+  ['< in CDATA', () => `<![CDATA[${'<'.repeat(LARGE_SIZE)}]]>`],
+  ['& in CDATA', () => `<![CDATA[${'&'.repeat(LARGE_SIZE)}]]>`],
+  ['processing instructions', () => repeatToSize('a<?b?>', LARGE_SIZE)],
+  ['empty lines', () => repeatToSize('<DettaglioLinee/>', LARGE_SIZE)],
+])('an invoice with millions of %s opens as unreadable', (_, createMarkup) => {
+  const xml = buildInvoice().replace('<DatiBeniServizi>', `$&${createMarkup()}`);
+  expect(openDocument(xml).invoice).toMatchObject({ invoiceCount: 0 });
+});
+
 describe('a trust list', () => {
   const fillList = (text) => `<a>${repeatToSize(text, MAX_TRUST_LIST_SIZE - 100)}</a>`;
 

@@ -1,5 +1,6 @@
 import { sanitizeText } from '../text/sanitize-text';
 import { FIELD_TYPES, type FieldName, type FieldType } from './fields';
+import { MAX_WARNING_COUNT, WarningLimitError } from './invoice-limits';
 import type { DetailField } from './model';
 import { parseDate, parseDateTime, parseDecimal } from './parse-values';
 import { getChildElements, getElementText, type ParsedElement } from './parsed-element';
@@ -32,7 +33,11 @@ export class BlockReader {
     return new BlockReader(this.element, { ...this.location, ...location }, this.warnings);
   }
 
+  /** Throws `WarningLimitError` past `MAX_WARNING_COUNT`. */
   addWarning(fault: ContentFault): void {
+    if (this.warnings.length >= MAX_WARNING_COUNT) {
+      throw new WarningLimitError(`Warning count exceeds ${MAX_WARNING_COUNT}`);
+    }
     this.warnings.push({ ...fault, ...this.location });
   }
 

@@ -1,10 +1,12 @@
 import { replaceInSlices } from '../text/replace-in-slices';
+import { exceedsCharacterLimits } from './invoice-limits';
 
 const PREFIX = String.raw`(?:[^ \t\r\n<>:/!?]+:)?`;
 /** The rest of a tag after its name. A quoted value can hold `>`. */
 export const ATTRIBUTES = String.raw`[^"'<>]*(?:(?:"[^"<]*"|'[^'<]*')[^"'<>]*)*`;
 const SIGNATURE_TAG_PATTERN = createTagPattern('Signature');
 const BODY_TAG_PATTERN = createTagPattern('FatturaElettronicaBody');
+const ATTACHMENT_TAG_PATTERN = createTagPattern('Attachment');
 const ROOT_PATTERN = new RegExp(`^<${PREFIX}FatturaElettronica(Semplificata)?(?:[\\s/>]|$)`);
 const MAX_ROOT_NAME_LENGTH = 256;
 
@@ -16,8 +18,11 @@ const SECTION_TERMINATORS = { '<!--': '-->', '<?': '?>', '<![CDATA[': ']]>' } as
 type SectionOpener = keyof typeof SECTION_TERMINATORS;
 
 export interface InvoiceMarkup {
-  /** Only tags and character data outside signature elements, with the line numbers of the source. */
-  markup: string;
+  /**
+   * Only tags and character data outside signature elements, with the line numbers of the source.
+   * Null past a limit: a part is not read, since unsigned comments could decide where it ends.
+   */
+  markup: string | null;
   isSimplified: boolean;
   hasDoctype: boolean;
 }
@@ -39,9 +44,12 @@ export function extractInvoiceMarkup(text: string): InvoiceMarkup | null {
 
     const root = ROOT_PATTERN.exec(text.slice(token.index, token.index + MAX_ROOT_NAME_LENGTH));
     if (!root) return null;
+    const traits = { isSimplified: root[1] !== undefined, hasDoctype };
+    if (exceedsCharacterLimits(text)) return { ...traits, markup: null };
+
     const prologLineBreaks = keepLineBreaks(text.slice(0, token.index));
     const markup = prologLineBreaks + removeSignatures(flattenSections(text.slice(token.index)));
-    return { markup, isSimplified: root[1] !== undefined, hasDoctype };
+    return { ...traits, markup };
   }
   return null;
 }
@@ -107,6 +115,18 @@ function wrapLineBreaks(text: string): string {
 
 function escapeText(text: string): string {
   return replaceInSlices(text, /[&<]/g, (character) => (character === '&' ? '&amp;' : '&lt;'));
+}
+
+/** The total length of the text that directly follows an `Attachment` start tag. */
+export function measureAttachmentText(markup: string): number {
+  let length = 0;
+  for (const { 0: tag, 1: endMarker, index } of markup.matchAll(ATTACHMENT_TAG_PATTERN)) {
+    if (endMarker || tag.endsWith('/>')) continue;
+    const start = index + tag.length;
+    const end = markup.indexOf('<', start);
+    length += (end === -1 ? markup.length : end) - start;
+  }
+  return length;
 }
 
 /** Where each invoice of the file starts. Empty when their start and end tags do not alternate. */

@@ -2,15 +2,19 @@ import { XMLParser, XMLValidator } from 'fast-xml-parser';
 
 import { MAX_STRUCTURE_DEPTH } from '../limits';
 import type { Steps } from '../steps';
+import { MAX_PARSED_LENGTH } from './invoice-limits';
+import { measureAttachmentText } from './markup';
 import { getChildElements, mergeElements, type ParsedElement } from './parsed-element';
 import { repairMarkup } from './repair-markup';
 import { sliceMarkup, type MarkupSlice } from './slice-markup';
 import type { MarkupFault } from './warning';
 
-interface ParsedMarkup {
+export interface ParsedMarkup {
   root: ParsedElement;
   fault: MarkupFault | null;
 }
+
+export const UNREADABLE_MARKUP: ParsedMarkup = { root: '', fault: { code: 'unreadable_xml' } };
 
 const ROOT_NAMES = ['FatturaElettronica', 'FatturaElettronicaSemplificata'];
 
@@ -27,7 +31,9 @@ const parser = new XMLParser({
 });
 
 /** Parses the output of `extractInvoiceMarkup`, keeping what is readable when it is malformed. */
-export function* parseMarkup(markup: string): Steps<ParsedMarkup> {
+export function* parseMarkup(markup: string | null): Steps<ParsedMarkup> {
+  if (markup === null || exceedsParsedLength(markup)) return UNREADABLE_MARKUP;
+
   const slices = yield* sliceMarkup(markup);
   const sourceLineNumber = yield* findSyntaxErrorLine(markup, slices);
   const root = sourceLineNumber === null ? yield* parseRoot(slices) : null;
@@ -35,11 +41,16 @@ export function* parseMarkup(markup: string): Steps<ParsedMarkup> {
 
   const { markup: repairedMarkup, interruption } = repairMarkup(markup);
   const repairedRoot = yield* parseRoot(yield* sliceMarkup(repairedMarkup));
-  if (repairedRoot === null) return { root: '', fault: { code: 'unreadable_xml' } };
+  if (repairedRoot === null) return UNREADABLE_MARKUP;
   if (interruption || sourceLineNumber === null) {
     return { root: repairedRoot, fault: { code: interruption ?? 'unreadable_xml' } };
   }
   return { root: repairedRoot, fault: { code: 'malformed_xml', sourceLineNumber } };
+}
+
+function exceedsParsedLength(markup: string): boolean {
+  const excessLength = markup.length - MAX_PARSED_LENGTH;
+  return excessLength > 0 && measureAttachmentText(markup) < excessLength;
 }
 
 function* findSyntaxErrorLine(source: string, slices: MarkupSlice[]): Steps<number | null> {

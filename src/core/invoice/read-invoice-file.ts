@@ -1,9 +1,10 @@
 import { runSteps, runStepsAsync, type Steps } from '../steps';
 import { BlockReader } from './block-reader';
 import { getFieldValue } from './detail-groups';
+import { WarningLimitError } from './invoice-limits';
 import { extractInvoiceMarkup, type InvoiceMarkup } from './markup';
 import type { Invoice, InvoiceFile } from './model';
-import { parseMarkup } from './parse-markup';
+import { type ParsedMarkup, parseMarkup, UNREADABLE_MARKUP } from './parse-markup';
 import { readBody } from './read-body';
 import { readTransmissionDetails } from './read-document-details';
 import { readCustomer, readSupplier } from './read-parties';
@@ -25,11 +26,22 @@ export async function readInvoiceFileAsync(
 }
 
 export function* readInvoiceMarkup(source: InvoiceMarkup): Steps<InvoiceFile> {
-  const { isSimplified } = source;
-  const { root, fault } = yield* parseMarkup(source.markup);
+  const parsedMarkup = yield* parseMarkup(source.markup);
+  try {
+    return yield* readRoot(parsedMarkup, source);
+  } catch (error) {
+    if (!(error instanceof WarningLimitError)) throw error;
+    return yield* readRoot(UNREADABLE_MARKUP, source);
+  }
+}
+
+function* readRoot(
+  { root, fault }: ParsedMarkup,
+  { isSimplified, hasDoctype }: InvoiceMarkup,
+): Steps<InvoiceFile> {
   const warnings: InvoiceWarning[] = [];
   if (fault) warnings.push({ ...fault, ...FILE_LOCATION });
-  if (source.hasDoctype) warnings.push({ code: 'doctype_ignored', ...FILE_LOCATION });
+  if (hasDoctype) warnings.push({ code: 'doctype_ignored', ...FILE_LOCATION });
 
   const file = new BlockReader(root, FILE_LOCATION, warnings);
   const header = file.getBlock('FatturaElettronicaHeader');

@@ -1,5 +1,10 @@
 import { runSteps } from '../steps';
-import { createElementRemover, extractInvoiceMarkup, findBodyOffsets } from './markup';
+import {
+  createElementRemover,
+  extractInvoiceMarkup,
+  findBodyOffsets,
+  type InvoiceMarkup,
+} from './markup';
 import { readInvoiceMarkup } from './read-invoice-file';
 import { summarizeInvoiceFile } from './summarize-invoice-file';
 import type { InvoiceSummary } from './summary-schema';
@@ -29,11 +34,16 @@ const removeUnusedElements = createElementRemover([
 export function readInvoiceSummary(text: string): InvoiceSummary | null {
   const source = extractInvoiceMarkup(text);
   if (!source) return null;
+  if (source.markup === null) return summarizeMarkup(source);
+
   const markup = removeUnusedElements(source.markup);
   const bodyOffsets = findBodyOffsets(markup);
   const length = Math.min(bodyOffsets[1] ?? markup.length, MAX_MARKUP_LENGTH);
-  const firstInvoiceSource = { ...source, markup: markup.slice(0, length) };
-  const summary = summarizeInvoiceFile(runSteps(readInvoiceMarkup(firstInvoiceSource)));
+  const summary = summarizeMarkup({ ...source, markup: markup.slice(0, length) });
   const invoiceCount = bodyOffsets.length;
   return invoiceCount > 1 ? { ...summary, invoiceCount, total: null } : summary;
+}
+
+function summarizeMarkup(source: InvoiceMarkup): InvoiceSummary {
+  return summarizeInvoiceFile(runSteps(readInvoiceMarkup(source)));
 }
