@@ -89,8 +89,8 @@ function readTagOrLeaf(text: string, start: number): Tag {
 
   const value = text.slice(start + tag.length, nextStart).trim();
   const endTag = tokenizeTag(text.slice(nextStart, findMarkupStart(text, nextStart + 1)));
-  if (tag.length + value.length + endTag.length > MAX_LINE_LENGTH || hasLineBreak(value))
-    return tag;
+  const leafLength = tag.length + value.length + endTag.length;
+  if (leafLength > MAX_LINE_LENGTH || hasLineBreak(value)) return tag;
 
   const valueTokens: XmlToken[] = value ? [{ type: 'text', text: value }] : [];
   const tokens = tag.tokens.concat(valueTokens, endTag.tokens);
