@@ -130,7 +130,7 @@ test.each([
   ['& in CDATA', () => `<![CDATA[${'&'.repeat(LARGE_SIZE)}]]>`],
   ['processing instructions', () => repeatToSize('a<?b?>', LARGE_SIZE)],
   ['empty lines', () => repeatToSize('<DettaglioLinee/>', LARGE_SIZE)],
-])('an invoice with millions of %s opens as unreadable', (_, createMarkup) => {
+])('an invoice with millions of %s opens without invoice data', (_, createMarkup) => {
   const xml = buildInvoice().replace('<DatiBeniServizi>', `$&${createMarkup()}`);
   expect(openDocument(xml).invoice).toMatchObject({ invoiceCount: 0 });
 });

@@ -21,7 +21,7 @@ it.each([
   ['warning count', '<DettaglioLinee/>', MAX_WARNING_COUNT / 2],
 ])('reads nothing past the limit of the %s', (_, markup, count) => {
   const { invoices, warnings } = readInvoiceFile(insertMarkup(markup.repeat(count)));
-  expect([invoices, warnings[0].code]).toEqual([[], 'unreadable_xml']);
+  expect([invoices, warnings[0].code]).toEqual([[], 'too_large']);
 });
 
 it('gives a storable summary past a character limit', () => {
@@ -50,5 +50,5 @@ describe('an attachment longer than the parsed length', () => {
 
 it('counts the text after an empty attachment as parsed', () => {
   const text = insertMarkup(`<Attachment/>${' '.repeat(MAX_PARSED_LENGTH)}`);
-  expect(readInvoiceFile(text).warnings[0].code).toBe('unreadable_xml');
+  expect(readInvoiceFile(text).warnings[0].code).toBe('too_large');
 });

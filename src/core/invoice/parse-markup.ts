@@ -14,7 +14,7 @@ export interface ParsedMarkup {
   fault: MarkupFault | null;
 }
 
-export const UNREADABLE_MARKUP: ParsedMarkup = { root: '', fault: { code: 'unreadable_xml' } };
+export const OVERSIZED_MARKUP: ParsedMarkup = { root: '', fault: { code: 'too_large' } };
 
 const ROOT_NAMES = ['FatturaElettronica', 'FatturaElettronicaSemplificata'];
 
@@ -32,7 +32,7 @@ const parser = new XMLParser({
 
 /** Parses the output of `extractInvoiceMarkup`, keeping what is readable when it is malformed. */
 export function* parseMarkup(markup: string | null): Steps<ParsedMarkup> {
-  if (markup === null || exceedsParsedLength(markup)) return UNREADABLE_MARKUP;
+  if (markup === null || exceedsParsedLength(markup)) return OVERSIZED_MARKUP;
 
   const slices = yield* sliceMarkup(markup);
   const sourceLineNumber = yield* findSyntaxErrorLine(markup, slices);
@@ -41,7 +41,7 @@ export function* parseMarkup(markup: string | null): Steps<ParsedMarkup> {
 
   const { markup: repairedMarkup, interruption } = repairMarkup(markup);
   const repairedRoot = yield* parseRoot(yield* sliceMarkup(repairedMarkup));
-  if (repairedRoot === null) return UNREADABLE_MARKUP;
+  if (repairedRoot === null) return { root: '', fault: { code: 'unreadable_xml' } };
   if (interruption || sourceLineNumber === null) {
     return { root: repairedRoot, fault: { code: interruption ?? 'unreadable_xml' } };
   }

@@ -4,7 +4,7 @@ import { getFieldValue } from './detail-groups';
 import { WarningLimitError } from './invoice-limits';
 import { extractInvoiceMarkup, type InvoiceMarkup } from './markup';
 import type { Invoice, InvoiceFile } from './model';
-import { type ParsedMarkup, parseMarkup, UNREADABLE_MARKUP } from './parse-markup';
+import { OVERSIZED_MARKUP, type ParsedMarkup, parseMarkup } from './parse-markup';
 import { readBody } from './read-body';
 import { readTransmissionDetails } from './read-document-details';
 import { readCustomer, readSupplier } from './read-parties';
@@ -31,7 +31,7 @@ export function* readInvoiceMarkup(source: InvoiceMarkup): Steps<InvoiceFile> {
     return yield* readRoot(parsedMarkup, source);
   } catch (error) {
     if (!(error instanceof WarningLimitError)) throw error;
-    return yield* readRoot(UNREADABLE_MARKUP, source);
+    return yield* readRoot(OVERSIZED_MARKUP, source);
   }
 }
 

@@ -13,7 +13,10 @@ export type InvoiceSection =
 /** A fault of the XML itself. `sourceLineNumber` counts the text lines of the file from 1. */
 export type MarkupFault =
   | { code: 'malformed_xml'; sourceLineNumber: number }
-  | { code: 'truncated_xml' | 'nesting_too_deep' | 'unreadable_xml' | 'doctype_ignored' };
+  | {
+      code:
+        'truncated_xml' | 'nesting_too_deep' | 'unreadable_xml' | 'too_large' | 'doctype_ignored';
+    };
 
 export type ContentFault =
   | { code: 'missing_section' }
