@@ -84,4 +84,6 @@ module.exports = defineConfig(
   },
   layerRules,
   prettier,
+  // After `prettier`, which turns this rule off although the two do not conflict.
+  { rules: { curly: ['error', 'multi-line'] } },
 );

@@ -119,8 +119,9 @@ class PathSearch {
     const issuerKeys = new Set([this.request.certificate.issuerKey]);
     for (const issuerKey of issuerKeys) {
       if (this.findServices(issuerKey).length > 0) return true;
-      for (const issuer of this.embeddedIndex.get(issuerKey) ?? [])
+      for (const issuer of this.embeddedIndex.get(issuerKey) ?? []) {
         issuerKeys.add(issuer.issuerKey);
+      }
     }
     return false;
   }

@@ -3,8 +3,9 @@ const POLYNOMIAL = 0xedb88320;
 function createTable(byteCount: number): Int32Array {
   return Int32Array.from({ length: 256 }, (_, byte) => {
     let crc = byte;
-    for (let bit = 0; bit < 8 * byteCount; bit++)
+    for (let bit = 0; bit < 8 * byteCount; bit++) {
       crc = crc & 1 ? POLYNOMIAL ^ (crc >>> 1) : crc >>> 1;
+    }
     return crc;
   });
 }
@@ -27,7 +28,8 @@ export function computeCrc32(bytes: Uint8Array): number {
       table2[(crc >>> 16) & 0xff]! ^
       table1[crc >>> 24]!;
   }
-  for (const byte of bytes.subarray(words.byteLength))
+  for (const byte of bytes.subarray(words.byteLength)) {
     crc = table1[(crc ^ byte) & 0xff]! ^ (crc >>> 8);
+  }
   return ~crc;
 }

@@ -46,8 +46,9 @@ export class Crl implements RevocationSource {
     { certificate, issuer, linkVerifier }: StatusQuery,
     context: TaskContext,
   ): Promise<StatusStatement | null> {
-    if (isIndirectCrl(this.extensions) || !linkVerifier.isSignedBy(this.signedObject, issuer))
+    if (isIndirectCrl(this.extensions) || !linkVerifier.isSignedBy(this.signedObject, issuer)) {
       return null;
+    }
     const entry = this.entries
       ? await findCrlEntry(this.entries, certificate.serialNumber, context)
       : 'absent';

@@ -43,8 +43,9 @@ export async function openImageFile(
 ): Promise<ImageFile> {
   const bytes = await files.readBytes(location.path);
   try {
-    if (location.mimeType === 'image/tiff')
+    if (location.mimeType === 'image/tiff') {
       return openTiffFile(files, location, bytes, closeSignal);
+    }
     const size = readImageSize(bytes);
     return createSinglePageFile({ uri: await files.getUri(location.path), size, orientation: 1 });
   } catch (error) {

@@ -130,7 +130,8 @@ function encodeHeader(
 /** A strip without its end marker is truncated. Padding may follow the marker. */
 function removeEndMarker(body: Uint8Array): Uint8Array {
   const index = body.lastIndexOf(JPEG_MARKERS.endOfImage) - 1;
-  if (body[index] !== MARKER_PREFIX)
+  if (body[index] !== MARKER_PREFIX) {
     throw new ImageError('damaged', 'JPEG strip has no EOI marker');
+  }
   return body.subarray(0, index);
 }

@@ -75,8 +75,9 @@ export function compareInteractiveObjects(
     hasMoved: earlierObject.pageIndexes.join() !== laterObject.pageIndexes.join(),
   };
 
-  if (fieldType === null)
+  if (fieldType === null) {
     return classifyAnnotationDifference(comparator, difference, earlierObject.isInFieldTree);
+  }
   if (earlierObject.isInFieldTree && !laterObject.isInFieldTree) {
     return [createContentChange('removed field')];
   }
@@ -95,8 +96,9 @@ function classifyAnnotationDifference(
     changedKeys.length === 0 &&
     !hasMoved &&
     !hasGeneratedAppearanceChanged(comparator, earlier, later)
-  )
+  ) {
     return [];
+  }
   if (!isInFieldTree) return [ANNOTATION_CHANGE];
   return [{ type: 'annotations', fieldName: getFieldName(comparator.earlier, earlier) }];
 }

@@ -67,8 +67,9 @@ export class ValueComparator {
     const assumptions: Pair[] = [];
     for (let pair = pending.pop(); pair; pair = pending.pop()) {
       if (this.comparePair(pair, pending, assumptions)) continue;
-      for (const { earlier, isPainted } of assumptions)
+      for (const { earlier, isPainted } of assumptions) {
         this.getEqualValues(isPainted).delete(earlier);
+      }
       return false;
     }
     return true;

@@ -93,8 +93,9 @@ function decrypt(
 
   if (method === null || method === 'None') return bytes;
   if (method === 'V2') return applyRc4(deriveObjectKey(new Uint8Array()), bytes);
-  if (method === 'AESV2' && fileKey.length === 16)
+  if (method === 'AESV2' && fileKey.length === 16) {
     return decryptAes(deriveObjectKey(AES_SALT), bytes);
+  }
   if (method === 'AESV3' && fileKey.length === 32) return decryptAes(fileKey, bytes);
   throw createPdfError(
     `PDF crypt filter ${String(method)} with a ${fileKey.length}-byte key is not supported`,

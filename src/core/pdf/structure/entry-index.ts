@@ -60,8 +60,9 @@ function listNumbers({ firstNumber, count }: Subsection): number[] {
 function mapByNumber(subsections: Subsection[]): Map<number, Subsection> {
   const subsectionsByNumber = new Map<number, Subsection>();
   for (const subsection of subsections) {
-    for (const objectNumber of listNumbers(subsection))
+    for (const objectNumber of listNumbers(subsection)) {
       subsectionsByNumber.set(objectNumber, subsection);
+    }
   }
   return subsectionsByNumber;
 }

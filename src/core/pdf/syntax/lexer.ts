@@ -75,10 +75,11 @@ export class Lexer {
   /** Accounts for a loop over the bytes from `offset` to `end`. */
   protected countRun(end: number): void {
     this.budget.countSteps((end - this.offset) / RUN_BYTES_PER_STEP);
-    if (end - this.offset > MAX_RUN_LENGTH)
+    if (end - this.offset > MAX_RUN_LENGTH) {
       throw createPdfError(
         `PDF whitespace or string at ${this.offset} exceeds ${MAX_RUN_LENGTH} bytes`,
       );
+    }
   }
 
   protected readToken(): string {

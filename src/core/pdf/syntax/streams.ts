@@ -103,8 +103,9 @@ function reversePredictor(data: Uint8Array, parameters: PdfDictionary | null): U
     const rowEnd = rowStart + columnCount;
     // Cross-reference streams use Up for every row, so it has a loop of its own.
     if (filterType === PngFilter.Up && rowStart > 0) {
-      for (; target < rowEnd; target++)
+      for (; target < rowEnd; target++) {
         output[target] = (data[source++] ?? 0) + (output[target - columnCount] ?? 0);
+      }
     }
     for (; target < rowEnd; target++) {
       const hasLeft = target > rowStart;

@@ -52,8 +52,9 @@ function describeWeakAlgorithm(
 function describeTrust(signer: Signer, translator: Translator): Finding {
   const { t } = translator;
   const { trust } = signer.checks;
-  if (trust.status === 'not_checked')
+  if (trust.status === 'not_checked') {
     return { status: 'info', title: t('checks.trust.notChecked') };
+  }
   if (trust.status !== 'granted') {
     const cause = explainTrustFailure(signer, translator)?.title;
     const description = signer.reason === trust.status ? undefined : cause;
