@@ -47,6 +47,17 @@ test('import and verification request nothing but the files of the app itself', 
   expect(urls.filter((url) => url.startsWith('http') && !url.startsWith(baseURL))).toEqual([]);
 });
 
+test('a long XML file scrolls to its last line', async ({ page }) => {
+  const xml = `<elenco>${'<voce>1</voce>'.repeat(1200)}<ultima>fine</ultima></elenco>`;
+  await launchApp(page);
+  await pickFile(page, { name: 'elenco.xml', buffer: Buffer.from(xml) });
+  await page.getByText('<elenco>').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 3000);
+    await expect(page.getByText('fine', { exact: true })).toBeVisible({ timeout: 200 });
+  }).toPass({ intervals: [0] });
+});
+
 for (const name of ['it-ceva-nested.pdf.p7m', 'ro-buzau-2026-ecdsa.pdf']) {
   test(`the real file ${name} shows its content under a green banner`, async ({ page }) => {
     test.skip(!process.env.TRUST_LIST_DIRECTORY, 'Needs TRUST_LIST_DIRECTORY and the corpus');
