@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useLayoutTraits } from '@/theme/layout';
+import { REDUCED_MAX_FONT_SCALE } from '@/theme/typography';
 
 import { AppText, type AppTextProps } from './app-text';
 
@@ -33,6 +34,19 @@ export function FileName({ name, isSingleLine, role, ...textProps }: FileNamePro
         {suffix}
       </AppText>
     </View>
+  );
+}
+
+/** The title of a `ScreenHeader`. */
+export function HeaderFileName({ name }: { name: string }): ReactElement {
+  return (
+    <FileName
+      role="heading"
+      isSingleLine
+      name={name}
+      variant="name"
+      maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}
+    />
   );
 }
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/app-text';
-import { FileName } from '@/components/file-name';
+import { HeaderFileName } from '@/components/file-name';
 import { findFileType } from '@/core/container/file-types';
 import type { InvoiceSummary } from '@/core/invoice/summary-schema';
 import { useFormatters } from '@/i18n/formatters';
@@ -34,13 +34,7 @@ function FileTitle({
 
   return (
     <>
-      <FileName
-        role="heading"
-        isSingleLine
-        name={getContentName(source.fileName, innerMime)}
-        variant="name"
-        maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}
-      />
+      <HeaderFileName name={getContentName(source.fileName, innerMime)} />
       <Subtitle text={`${describeFormat()} · ${formatFileSize(source.sourceSize)}`} />
     </>
   );

@@ -2,7 +2,7 @@ import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FileName } from '@/components/file-name';
+import { HeaderFileName } from '@/components/file-name';
 import { FailureMessage } from '@/components/load-status';
 import { Screen, ScreenHeader } from '@/components/screen';
 import { useServices } from '@/services/services-context';
@@ -14,7 +14,6 @@ import {
 import type { StoredDocument } from '@/stores/documents/schema';
 import { useDocument } from '@/stores/documents/use-document';
 import { useAsync } from '@/stores/use-async';
-import { REDUCED_MAX_FONT_SCALE } from '@/theme/typography';
 
 import { ContentViewer } from '../content/content-viewer';
 import { ReadStatus, ViewerStatus } from '../content/viewer-status';
@@ -75,18 +74,7 @@ function AttachmentLoader({
 
   return (
     <>
-      <ScreenHeader
-        navigation="back"
-        title={
-          <FileName
-            role="heading"
-            isSingleLine
-            name={name}
-            variant="name"
-            maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}
-          />
-        }
-      />
+      <ScreenHeader navigation="back" title={<HeaderFileName name={name} />} />
       {state.status === 'ready' ? (
         <AttachmentBody
           documentId={documentId}

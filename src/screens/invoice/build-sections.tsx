@@ -3,13 +3,14 @@ import { View } from 'react-native';
 
 import type { Invoice, InvoiceFile } from '@/core/invoice/model';
 import { getAttachmentSize } from '@/core/invoice/unpack-attachment';
+import { joinParts } from '@/i18n/join-parts';
 
 import type { Section } from './card-list';
 import { DetailGroupView } from './details';
 import { DisclosureRow } from './disclosure-row';
 import { CreditNoteBanner, DocumentRow } from './document-row';
 import { FileRow } from './file-row';
-import { joinParts, type InvoiceFormat } from './invoice-format';
+import { type InvoiceFormat } from './invoice-format';
 import { InvoiceSelector } from './invoice-selector';
 import { LineColumnTitles, LineRow } from './line-row';
 import { PartyRow } from './party-row';

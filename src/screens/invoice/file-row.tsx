@@ -6,9 +6,10 @@ import { FileName } from '@/components/file-name';
 import { Chevron } from '@/components/icon';
 import { IconTile } from '@/components/icon-tile';
 import { useFormatters } from '@/i18n/formatters';
+import { joinParts } from '@/i18n/join-parts';
 import { useColors } from '@/theme/colors';
 
-import { joinParts, useInvoiceFormat } from './invoice-format';
+import { useInvoiceFormat } from './invoice-format';
 import { rowStyles } from './row-styles';
 
 interface FileRowProps {

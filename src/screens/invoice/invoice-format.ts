@@ -81,8 +81,3 @@ export function useInvoiceFormat(): InvoiceFormat {
     formatField,
   };
 }
-
-/** The no-break space keeps a separator from starting a line. */
-export function joinParts(parts: (string | null | false | undefined)[]): string {
-  return parts.filter(Boolean).join('\u00A0· ');
-}

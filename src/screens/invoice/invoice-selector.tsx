@@ -4,10 +4,11 @@ import { FlatList, Pressable, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { Icon } from '@/components/icon';
 import type { Invoice, InvoiceFile } from '@/core/invoice/model';
+import { joinParts } from '@/i18n/join-parts';
 import { useColors } from '@/theme/colors';
 import { GUTTER, PRESSED_OPACITY } from '@/theme/layout';
 
-import { CurrencyContext, joinParts, useInvoiceFormat } from './invoice-format';
+import { CurrencyContext, useInvoiceFormat } from './invoice-format';
 
 interface InvoiceSelectorProps {
   file: InvoiceFile;

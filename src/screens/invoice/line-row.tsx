@@ -5,12 +5,13 @@ import { AppText } from '@/components/app-text';
 import { Badge } from '@/components/badge';
 import { negateDecimal } from '@/core/invoice/arithmetic';
 import type { InvoiceLine, PriceAdjustment } from '@/core/invoice/model';
+import { joinParts } from '@/i18n/join-parts';
 import { GUTTER } from '@/theme/layout';
 
 import { Amount, AmountLine } from './amount-line';
 import { Caption } from './caption';
 import { useDetails } from './details';
-import { joinParts, useInvoiceFormat, type InvoiceFormat } from './invoice-format';
+import { useInvoiceFormat, type InvoiceFormat } from './invoice-format';
 import { rowStyles } from './row-styles';
 
 interface LineRowProps {

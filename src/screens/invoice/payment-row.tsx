@@ -3,11 +3,12 @@ import { View } from 'react-native';
 
 import { Field } from '@/components/field';
 import type { Payment } from '@/core/invoice/model';
+import { joinParts } from '@/i18n/join-parts';
 
 import { AmountLine } from './amount-line';
 import { Caption } from './caption';
 import { useDetails } from './details';
-import { joinParts, useInvoiceFormat } from './invoice-format';
+import { useInvoiceFormat } from './invoice-format';
 import { rowStyles } from './row-styles';
 
 interface PaymentRowProps {

@@ -3,11 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import type { Invoice } from '@/core/invoice/model';
+import { joinParts } from '@/i18n/join-parts';
 import { useColors } from '@/theme/colors';
 import { CARD_RADIUS, GUTTER, useLayoutTraits } from '@/theme/layout';
 import { REDUCED_MAX_FONT_SCALE } from '@/theme/typography';
 
-import { joinParts, useInvoiceFormat, type InvoiceFormat } from './invoice-format';
+import { useInvoiceFormat, type InvoiceFormat } from './invoice-format';
 import { hasCalculatedTotal } from './total-entries';
 
 /** The bar does not scroll, so its text grows less. The Total section repeats it at full size. */

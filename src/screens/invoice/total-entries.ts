@@ -1,7 +1,8 @@
 import { negateDecimal } from '@/core/invoice/arithmetic';
 import type { Decimal, DetailGroup, Invoice, Levy, PriceAdjustment } from '@/core/invoice/model';
+import { joinParts } from '@/i18n/join-parts';
 
-import { joinParts, type InvoiceFormat } from './invoice-format';
+import { type InvoiceFormat } from './invoice-format';
 
 export interface TotalEntry {
   title: string;

@@ -4,10 +4,11 @@ import { View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { Field, FieldGrid } from '@/components/field';
 import type { VatSummaryEntry } from '@/core/invoice/model';
+import { joinParts } from '@/i18n/join-parts';
 
 import { Caption } from './caption';
 import { useDetails } from './details';
-import { joinParts, useInvoiceFormat } from './invoice-format';
+import { useInvoiceFormat } from './invoice-format';
 import { rowStyles } from './row-styles';
 
 export function VatRow({ entry }: { entry: VatSummaryEntry }): ReactElement {

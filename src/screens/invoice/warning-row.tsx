@@ -4,9 +4,10 @@ import { View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { Icon } from '@/components/icon';
 import type { InvoiceWarning } from '@/core/invoice/warning';
+import { joinParts } from '@/i18n/join-parts';
 import { useColors } from '@/theme/colors';
 
-import { joinParts, useInvoiceFormat, type InvoiceFormat } from './invoice-format';
+import { useInvoiceFormat, type InvoiceFormat } from './invoice-format';
 import { rowStyles } from './row-styles';
 
 export function WarningsHeading({ count }: { count: number }): ReactElement {

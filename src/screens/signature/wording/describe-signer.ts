@@ -1,4 +1,5 @@
 import type { Signer } from '@/core/verdict/schema';
+import { joinParts } from '@/i18n/join-parts';
 
 import { isSeal } from './signer-facts';
 import type { Translator } from './translator';
@@ -24,7 +25,7 @@ export function describeRole({ chain }: Signer): string | null {
   const subject = chain[0]?.subject;
   if (!subject) return null;
   const parts = [subject.title, subject.organization];
-  return parts.filter((part) => part && part !== subject.displayName).join('\u00A0· ') || null;
+  return joinParts(parts.filter((part) => part !== subject.displayName)) || null;
 }
 
 /** Regulation (EU) 910/2014, article 3(12): a qualified signature needs a secure device too. */
