@@ -25,7 +25,7 @@ export class OcspResponse implements RevocationSource {
   }
 
   async queryStatus(query: StatusQuery, context: TaskContext): Promise<StatusStatement | null> {
-    if (!this.isAuthentic(query)) return null;
+    if (!this.isAuthentic(query, context)) return null;
     for (const single of this.response.responses) {
       if (await matchesCertificateId(single, query, context)) return single.statement;
     }
@@ -33,10 +33,13 @@ export class OcspResponse implements RevocationSource {
   }
 
   /** RFC 6960 §4.2.2.2: the issuer signs, or a responder that the issuer certified for this. */
-  private isAuthentic({ issuer, embeddedCertificates, linkVerifier }: StatusQuery): boolean {
+  private isAuthentic(
+    { issuer, embeddedCertificates, linkVerifier }: StatusQuery,
+    { certificateCache }: TaskContext,
+  ): boolean {
     const { response } = this;
     if (linkVerifier.isSignedBy(response, issuer)) return true;
-    const ownCertificates = parseReadableCertificates(response.certificates);
+    const ownCertificates = parseReadableCertificates(response.certificates, certificateCache);
     return [...ownCertificates, ...embeddedCertificates].some(
       (responder) =>
         responder.issuerKey === issuer.subjectKey &&
