@@ -8,7 +8,7 @@ import { openEnvelopes } from './open-envelopes';
 const content = Buffer.alloc(5000, 'Procura alle liti. ');
 const open = (bytes) => openEnvelopes(bytes, createVerificationContext());
 const join = (...parts) => Buffer.concat(parts.map((part) => Buffer.from(part)));
-const nest = (count, options) =>
+const nestEnvelopes = (count, options) =>
   Array.from({ length: count }).reduce((inner) => signCms(inner, options), content);
 
 const MIME_HEADERS =
@@ -51,7 +51,7 @@ test.each(FORMS)('opens %s at the outer and the inner level', async (_, wrap) =>
 });
 
 test('joins chunks inside the input when it can be overwritten', async () => {
-  const bytes = nest(2, { chunkSize: 100 });
+  const bytes = nestEnvelopes(2, { chunkSize: 100 });
   const expected = await open(bytes);
   const opened = await openEnvelopes(bytes, createVerificationContext(), { canOverwrite: true });
   expect(opened.content.buffer).toBe(bytes.buffer);
@@ -59,23 +59,23 @@ test('joins chunks inside the input when it can be overwritten', async () => {
 });
 
 test('leaves the input unchanged when it joins chunks inside a DER envelope', async () => {
-  const bytes = signCms(nest(2, { chunkSize: 100 }));
+  const bytes = signCms(nestEnvelopes(2, { chunkSize: 100 }));
   const original = bytes.slice();
   await open(bytes);
   expect(bytes).toEqual(original);
 });
 
 test('returns DER content as a view of the input', async () => {
-  const bytes = nest(2);
+  const bytes = nestEnvelopes(2);
   expect((await open(bytes)).content.buffer).toBe(bytes.buffer);
 });
 
 test('opens five envelopes', async () => {
-  expect((await open(nest(5, { chunkSize: 1000 }))).envelopeCount).toBe(5);
+  expect((await open(nestEnvelopes(5, { chunkSize: 1000 }))).envelopeCount).toBe(5);
 });
 
 test('refuses a sixth envelope', async () => {
-  await expect(open(nest(6))).rejects.toMatchObject({ code: 'nesting_too_deep' });
+  await expect(open(nestEnvelopes(6))).rejects.toMatchObject({ code: 'nesting_too_deep' });
 });
 
 test('refuses BER that lacks only its last end-of-contents marker', async () => {
@@ -119,6 +119,6 @@ test('refuses a broken envelope inside an intact one', async () => {
 
 test('reports the outer digest mismatch when the alteration broke the inner envelope', async () => {
   const contentHeader = Uint8Array.of(0x04, 0x82, content.length >> 8);
-  const { signatures } = await open(tamperWith(nest(2), contentHeader));
+  const { signatures } = await open(tamperWith(nestEnvelopes(2), contentHeader));
   expect(signatures).toMatchObject([{ integrity: 'digest_mismatch' }]);
 });

@@ -141,6 +141,7 @@ export class Revision {
     return this.getDecryptor()?.decryptStream(data, stream.owner) ?? data;
   }
 
+  /** Decryption also runs, and throws, within the steps. */
   *decodeStream(stream: PdfStream): Steps<Uint8Array> {
     return yield* decodeStreamData(this.decryptStream(stream), stream.dictionary, this.file.budget);
   }
